@@ -1,0 +1,13 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  echo5-server: true
+  strict-server: true
+  embedded-spec: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  nullable-type: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
