@@ -30,6 +30,7 @@ require (
 	github.com/labstack/echo-jwt/v5 v5.0.2 // indirect
 	github.com/labstack/echo/v5 v5.4.7 // indirect
 	github.com/matoous/go-nanoid/v2 v2.1.0 // indirect
+	github.com/maypok86/otter/v2 v2.4.0 // indirect
 	github.com/mfridman/interpolate v0.2.0 // indirect
 	github.com/oapi-codegen/echo-v5-middleware v0.2.1 // indirect
 	github.com/oapi-codegen/nullable v1.2.0 // indirect
