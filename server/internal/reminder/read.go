@@ -14,14 +14,26 @@ const maxUpcomingCount = 50
 
 // detailedRow is a reminder with the list and user columns that its text needs.
 type detailedRow struct {
-	ID           string
-	ListID       string
-	Kind         api.ReminderKind
-	SendAt       time.Time
-	AttemptCount int
-	ListName     string
-	EventDate    time.Time
-	Language     api.Language
+	ID        string
+	ListID    string
+	Kind      api.ReminderKind
+	SendAt    time.Time
+	ListName  string
+	EventDate time.Time
+	Language  api.Language
+}
+
+func (r detailedRow) toReminder(now time.Time) api.Reminder {
+	title, body := formatText(r.Language, r.Kind, r.ListName, r.EventDate)
+	return api.Reminder{
+		ID:     r.ID,
+		ListID: r.ListID,
+		Kind:   r.Kind,
+		SendAt: r.SendAt.UTC(),
+		IsDue:  !r.SendAt.After(now),
+		Title:  title,
+		Body:   body,
+	}
 }
 
 // FindReminders returns a user's due reminders that have not expired, whether sent or not,
@@ -48,16 +60,7 @@ func FindReminders(db *gorm.DB, userID string, now time.Time) ([]api.Reminder, e
 
 	reminders := make([]api.Reminder, len(rows))
 	for index, row := range rows {
-		title, body := formatText(row.Language, row.Kind, row.ListName, row.EventDate)
-		reminders[index] = api.Reminder{
-			ID:     row.ID,
-			ListID: row.ListID,
-			Kind:   row.Kind,
-			SendAt: row.SendAt.UTC(),
-			IsDue:  !row.SendAt.After(now),
-			Title:  title,
-			Body:   body,
-		}
+		reminders[index] = row.toReminder(now)
 	}
 	return reminders, nil
 }

@@ -12,7 +12,12 @@ import (
 	"wishbow/server/api"
 )
 
-const insertBatchSize = 500
+const (
+	stateScheduled = "scheduled"
+	stateSent      = "sent"
+
+	insertBatchSize = 500
+)
 
 // row holds the columns of the reminders table that scheduling writes.
 type row struct {
@@ -128,7 +133,7 @@ func computeExpectedRows(tx *gorm.DB, condition, id string) (map[rowKey]row, err
 				ListID:        host.ListID,
 				UserID:        host.UserID,
 				Kind:          entry.Kind,
-				State:         "scheduled",
+				State:         stateScheduled,
 				SendAt:        entry.SendAt,
 				ExpiresAt:     entry.ExpiresAt,
 				NextAttemptAt: entry.SendAt,
