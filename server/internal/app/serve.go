@@ -1,0 +1,51 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// A 15 MiB upload on a slow mobile connection sets the read and write timeouts.
+	readTimeout     = 2 * time.Minute
+	writeTimeout    = readTimeout + 30*time.Second
+	idleTimeout     = 3 * time.Minute
+	shutdownTimeout = 20 * time.Second
+	maxHeaderBytes  = 32 << 10
+)
+
+// Serve answers requests on listener and runs the periodic jobs until ctx ends. It then waits up
+// to shutdownTimeout for the requests in flight.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	scheduler, err := a.startScheduler()
+	if err != nil {
+		return err
+	}
+	server := &http.Server{
+		Handler:           a.Router,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+	}
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- server.Serve(listener) }()
+	a.logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
+
+	select {
+	case err = <-serveResult:
+	case <-ctx.Done():
+		a.logger.InfoContext(ctx, "shutting down")
+		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		err = server.Shutdown(shutdownContext)
+	}
+	return errors.Join(err, scheduler.Shutdown())
+}

@@ -1,0 +1,54 @@
+// Package auth implements sign-in, sessions and the user's account settings.
+package auth
+
+import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"wishbow/server/internal/clock"
+	"wishbow/server/internal/mail"
+)
+
+// Options holds the dependencies and settings of a Service.
+type Options struct {
+	DB         *gorm.DB
+	Now        clock.Func
+	Logger     *slog.Logger
+	MailSender mail.Sender
+	// SecretKey is the root of the keys for session tokens and stored HMACs.
+	SecretKey string
+	Limits    Limits
+}
+
+// Service signs users in and manages their sessions and accounts.
+type Service struct {
+	db         *gorm.DB
+	now        clock.Func
+	logger     *slog.Logger
+	mailSender mail.Sender
+	limits     Limits
+	tokenKey   []byte
+	storageKey []byte
+}
+
+// NewService returns a Service.
+func NewService(options Options) *Service {
+	return &Service{
+		db:         options.DB,
+		now:        options.Now,
+		logger:     options.Logger,
+		mailSender: options.MailSender,
+		limits:     options.Limits,
+		tokenKey:   computeHMAC([]byte(options.SecretKey), "session tokens"),
+		storageKey: computeHMAC([]byte(options.SecretKey), "stored values"),
+	}
+}
+
+func computeHMAC(key []byte, message string) []byte {
+	mac := hmac.New(sha256.New, key)
+	mac.Write([]byte(message))
+	return mac.Sum(nil)
+}

@@ -1,0 +1,37 @@
+package httpapi
+
+import (
+	"wishbow/server/api"
+	"wishbow/server/internal/auth"
+	"wishbow/server/internal/images"
+	"wishbow/server/internal/live"
+	"wishbow/server/internal/reminder"
+)
+
+// Services holds what the handlers delegate to.
+type Services struct {
+	Auth      *auth.Service
+	Reminders *reminder.Service
+	Live      *live.Hub
+	Images    *images.Store
+}
+
+// Handlers implements the operations of the OpenAPI file.
+type Handlers struct {
+	api.StrictServerInterface
+
+	auth      *auth.Service
+	reminders *reminder.Service
+	live      *live.Hub
+	images    *images.Store
+}
+
+// NewHandlers returns the handlers for services.
+func NewHandlers(services Services) *Handlers {
+	return &Handlers{
+		auth:      services.Auth,
+		reminders: services.Reminders,
+		live:      services.Live,
+		images:    services.Images,
+	}
+}
