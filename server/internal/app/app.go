@@ -21,6 +21,7 @@ import (
 	"wishbow/server/internal/mail"
 	"wishbow/server/internal/postgres"
 	"wishbow/server/internal/reminder"
+	"wishbow/server/internal/wishlist"
 	"wishbow/server/migrations"
 )
 
@@ -111,6 +112,7 @@ func newServices(db *gorm.DB, settings config.Config, dependencies Dependencies)
 	hub := live.NewHub(db, now, logger, live.Config{DatabaseURL: settings.DatabaseURL, Limits: dependencies.LiveLimits})
 	return httpapi.Services{
 		Auth:      authService,
+		Wishlists: wishlist.NewService(db, imageStore, now, logger, settings.PublicURL),
 		Reminders: reminder.NewService(db, now, logger, dependencies.NewReminderSender(hub)),
 		Live:      hub,
 		Images:    imageStore,

@@ -26,6 +26,7 @@ func (a *App) listJobs() []job {
 		{"send due reminders", deliveryInterval, a.Services.Reminders.SendDue},
 		{"sweep sockets", deliveryInterval, a.Services.Live.Sweep},
 		{"delete expired codes and sessions", cleanupInterval, a.Services.Auth.DeleteExpired},
+		{"delete expired invites", cleanupInterval, a.Services.Wishlists.DeleteExpiredInvites},
 		{"delete expired reminders", cleanupInterval, a.Services.Reminders.DeleteExpired},
 		{"delete unreferenced images", cleanupInterval, a.Services.Images.Sweep},
 	}

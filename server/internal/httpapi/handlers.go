@@ -6,11 +6,13 @@ import (
 	"wishbow/server/internal/images"
 	"wishbow/server/internal/live"
 	"wishbow/server/internal/reminder"
+	"wishbow/server/internal/wishlist"
 )
 
 // Services holds what the handlers delegate to.
 type Services struct {
 	Auth      *auth.Service
+	Wishlists *wishlist.Service
 	Reminders *reminder.Service
 	Live      *live.Hub
 	Images    *images.Store
@@ -21,6 +23,7 @@ type Handlers struct {
 	api.StrictServerInterface
 
 	auth      *auth.Service
+	wishlists *wishlist.Service
 	reminders *reminder.Service
 	live      *live.Hub
 	images    *images.Store
@@ -30,6 +33,7 @@ type Handlers struct {
 func NewHandlers(services Services) *Handlers {
 	return &Handlers{
 		auth:      services.Auth,
+		wishlists: services.Wishlists,
 		reminders: services.Reminders,
 		live:      services.Live,
 		images:    services.Images,

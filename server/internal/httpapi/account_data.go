@@ -1,0 +1,18 @@
+package httpapi
+
+import (
+	"context"
+
+	"wishbow/server/api"
+)
+
+// ExportMe handles GET /me/export.
+func (h *Handlers) ExportMe(ctx context.Context, _ api.ExportMeRequestObject) (api.ExportMeResponseObject, error) {
+	export, err := h.wishlists.ExportAccount(ctx, getCaller(ctx).UserID)
+	return api.ExportMe200JSONResponse(export), err
+}
+
+// DeleteMe handles DELETE /me.
+func (h *Handlers) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
+	return api.DeleteMe204Response{}, h.wishlists.DeleteAccount(ctx, getCaller(ctx).UserID)
+}
