@@ -34,6 +34,10 @@ type Dependencies struct {
 	NewReminderSender func(hub *live.Hub) reminder.Sender
 	SignInLimits      auth.Limits
 	LiveLimits        live.Limits
+	// OAuthRedirectURIs is the allowlist of addresses to which an OAuth sign-in may return.
+	OAuthRedirectURIs []string
+	// AppLinkPrefix precedes "l/<token>" in the target of the landing page's button.
+	AppLinkPrefix string
 }
 
 // NewDependencies returns the production dependencies.
@@ -45,6 +49,8 @@ func NewDependencies(logger *slog.Logger, mailSender mail.Sender) Dependencies {
 		NewReminderSender: func(hub *live.Hub) reminder.Sender { return reminder.NewSocketSender(hub) },
 		SignInLimits:      auth.DefaultLimits(),
 		LiveLimits:        live.DefaultLimits(),
+		OAuthRedirectURIs: []string{auth.AppRedirectURI},
+		AppLinkPrefix:     config.AppScheme + "://",
 	}
 }
 
@@ -101,14 +107,20 @@ func newServices(db *gorm.DB, settings config.Config, dependencies Dependencies)
 	if err != nil {
 		return httpapi.Services{}, err
 	}
-	authService := auth.NewService(auth.Options{
-		DB:         db,
-		Now:        now,
-		Logger:     logger,
-		MailSender: dependencies.MailSender,
-		SecretKey:  settings.SecretKey,
-		Limits:     dependencies.SignInLimits,
+	authService, err := auth.NewService(auth.Options{
+		DB:           db,
+		Now:          now,
+		Logger:       logger,
+		MailSender:   dependencies.MailSender,
+		SecretKey:    settings.SecretKey,
+		Limits:       dependencies.SignInLimits,
+		PublicURL:    settings.PublicURL,
+		Providers:    settings.OIDCProviders,
+		RedirectURIs: dependencies.OAuthRedirectURIs,
 	})
+	if err != nil {
+		return httpapi.Services{}, err
+	}
 	hub := live.NewHub(db, now, logger, live.Config{DatabaseURL: settings.DatabaseURL, Limits: dependencies.LiveLimits})
 	return httpapi.Services{
 		Auth:      authService,

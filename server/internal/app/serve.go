@@ -3,6 +3,7 @@ package app
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
@@ -18,6 +19,15 @@ const (
 	shutdownTimeout = 20 * time.Second
 	maxHeaderBytes  = 32 << 10
 )
+
+// ListenAndServe calls Serve with a TCP listener on address.
+func (a *App) ListenAndServe(ctx context.Context, address string) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("cannot listen on HTTP_ADDRESS: %w", err)
+	}
+	return a.Serve(ctx, listener)
+}
 
 // Serve answers requests on listener and runs the periodic jobs until ctx ends. It then waits up
 // to shutdownTimeout for the requests in flight.

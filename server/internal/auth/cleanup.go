@@ -11,7 +11,7 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	return errors.Join(
 		db.Exec("DELETE FROM sessions WHERE expires_at <= ?", now).Error,
 		db.Exec("DELETE FROM sign_in_challenges WHERE created_at <= ?", now.Add(-failedAttemptWindow)).Error,
-		db.Exec("DELETE FROM oauth_requests WHERE created_at <= ?", now.Add(-networkWindow)).Error,
+		db.Exec("DELETE FROM oauth_requests WHERE created_at <= ?", now.Add(-oauthRequestLifetime)).Error,
 		db.Exec("DELETE FROM oauth_grants WHERE expires_at <= ?", now).Error,
 	)
 }

@@ -42,7 +42,7 @@ func DefaultLimits() Limits {
 	}
 }
 
-// rateLimit allows maxCount rows of one query within window.
+// rateLimit allows maxCount rows of one query within window. A zero window allows any number.
 type rateLimit struct {
 	maxCount int
 	window   time.Duration
@@ -52,6 +52,9 @@ type rateLimit struct {
 
 // check returns the limit's refusal when rows, a query on a table with created_at, has reached it.
 func (l rateLimit) check(rows *gorm.DB, now time.Time) error {
+	if l.window == 0 {
+		return nil
+	}
 	// The limit is reached while the maxCount-th newest row is inside the window.
 	var creationTimes []time.Time
 	err := rows.Where("created_at > ?", now.Add(-l.window)).
