@@ -1,0 +1,34 @@
+// These packages publish untranspiled ES modules.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@notifee',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-reanimated/jest/resolver',
+      roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+      testMatch: ['**/*.test.{js,ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/contract/', '<rootDir>/test/e2e/'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/libraries.ts'],
+      // The React Native build of axios needs XMLHttpRequest, which Node lacks.
+      moduleNameMapper: { '^axios$': require.resolve('axios') },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
+    },
+  ],
+};
