@@ -21,6 +21,7 @@ import (
 	"wishbow/server/internal/mail/mailtest"
 	"wishbow/server/internal/reminder"
 	"wishbow/server/internal/reminder/remindertest"
+	"wishbow/server/internal/unfurl"
 )
 
 // standIns holds the replacements that the /dev routes read and control.
@@ -81,6 +82,7 @@ func newDependencies(settings config.Config, previewURL string, standIns *standI
 		return standIns.push
 	}
 	dependencies.OAuthRedirectURIs = append(dependencies.OAuthRedirectURIs, previewURL+"/auth-callback")
+	dependencies.Unfurl.IsAddressAllowed = unfurl.IsPublicOrLoopback
 	dependencies.AppLinkPrefix = previewURL + "/"
 
 	// Test logins sign in repeatedly, all from one address.

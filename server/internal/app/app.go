@@ -17,10 +17,12 @@ import (
 	"wishbow/server/internal/config"
 	"wishbow/server/internal/httpapi"
 	"wishbow/server/internal/images"
+	"wishbow/server/internal/landing"
 	"wishbow/server/internal/live"
 	"wishbow/server/internal/mail"
 	"wishbow/server/internal/postgres"
 	"wishbow/server/internal/reminder"
+	"wishbow/server/internal/unfurl"
 	"wishbow/server/internal/wishlist"
 	"wishbow/server/migrations"
 )
@@ -34,6 +36,7 @@ type Dependencies struct {
 	NewReminderSender func(hub *live.Hub) reminder.Sender
 	SignInLimits      auth.Limits
 	LiveLimits        live.Limits
+	Unfurl            unfurl.Config
 	// OAuthRedirectURIs is the allowlist of addresses to which an OAuth sign-in may return.
 	OAuthRedirectURIs []string
 	// AppLinkPrefix precedes "l/<token>" in the target of the landing page's button.
@@ -98,6 +101,9 @@ func (a *App) initialize(ctx context.Context, settings config.Config, dependenci
 	}
 	a.Router.Match([]string{http.MethodGet, http.MethodHead}, images.RoutePrefix+"*", echo.WrapHandler(a.Services.Images))
 	httpapi.RegisterHealthRoutes(a.Router, a.pool)
+	landing.RegisterRoutes(a.Router, landing.Options{
+		Site: settings.Site, PublicURL: settings.PublicURL, AppLinkPrefix: dependencies.AppLinkPrefix,
+	})
 	return a.Services.Live.Start(ctx)
 }
 
@@ -128,5 +134,6 @@ func newServices(db *gorm.DB, settings config.Config, dependencies Dependencies)
 		Reminders: reminder.NewService(db, now, logger, dependencies.NewReminderSender(hub)),
 		Live:      hub,
 		Images:    imageStore,
+		Unfurler:  unfurl.NewService(imageStore, now, logger, dependencies.Unfurl),
 	}, nil
 }

@@ -60,6 +60,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	}
 	template.dependencies = app.NewDependencies(logging.New(template.Logs, slog.LevelDebug), template.Mailbox)
 	template.dependencies.Now = template.Clock.Now
+	template.dependencies.Unfurl.IsAddressAllowed = netip.Addr.IsLoopback
 
 	t.Cleanup(func() {
 		if errorLines := template.Logs.GetErrorLines(); t.Failed() && len(errorLines) > 0 {

@@ -6,6 +6,7 @@ import (
 	"wishbow/server/internal/images"
 	"wishbow/server/internal/live"
 	"wishbow/server/internal/reminder"
+	"wishbow/server/internal/unfurl"
 	"wishbow/server/internal/wishlist"
 )
 
@@ -16,6 +17,7 @@ type Services struct {
 	Reminders *reminder.Service
 	Live      *live.Hub
 	Images    *images.Store
+	Unfurler  *unfurl.Service
 }
 
 // Handlers implements the operations of the OpenAPI file.
@@ -26,7 +28,7 @@ type Handlers struct {
 	wishlists *wishlist.Service
 	reminders *reminder.Service
 	live      *live.Hub
-	images    *images.Store
+	unfurler  *unfurl.Service
 }
 
 // NewHandlers returns the handlers for services.
@@ -36,6 +38,6 @@ func NewHandlers(services Services) *Handlers {
 		wishlists: services.Wishlists,
 		reminders: services.Reminders,
 		live:      services.Live,
-		images:    services.Images,
+		unfurler:  services.Unfurler,
 	}
 }

@@ -1,0 +1,16 @@
+package httpapi
+
+import (
+	"context"
+
+	"wishbow/server/api"
+)
+
+// UnfurlLink implements POST /unfurl.
+func (h *Handlers) UnfurlLink(ctx context.Context, request api.UnfurlLinkRequestObject) (api.UnfurlLinkResponseObject, error) {
+	details, err := h.unfurler.DetectLink(ctx, getCaller(ctx).UserID, request.Body.URL)
+	if err != nil {
+		return nil, err
+	}
+	return api.UnfurlLink200JSONResponse(details), nil
+}
