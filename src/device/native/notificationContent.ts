@@ -1,6 +1,7 @@
 import { AndroidStyle, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { lightColors } from '../../theme/colors';
 import type { ReminderNotification } from '../types';
 
 /** The Android channel that MainApplication.kt creates with a name from the string resources. */
@@ -22,6 +23,7 @@ export function toNativeNotification(reminder: ReminderNotification): Notificati
     android: {
       channelId: CHANNEL_ID,
       smallIcon: 'ic_notification',
+      color: lightColors.accent,
       showTimestamp: true,
       style: { type: AndroidStyle.BIGTEXT, text: body },
       pressAction: { id: 'default', launchActivity: 'default' },
