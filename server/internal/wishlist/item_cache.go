@@ -33,7 +33,7 @@ func estimateEntryBytes(_ string, templates []itemTemplate) uint32 {
 		view := template.view
 		byteCount += templateFixedBytes + len(view.Title) + len(view.Note) + len(getOrDefault(view.SourceURL, ""))
 	}
-	return uint32(byteCount) //nolint:gosec // itemLimit keeps byteCount below 32 MiB.
+	return uint32(byteCount)
 }
 
 // getItemTemplates returns the items of list by position, at least as new as its ItemsVersion.

@@ -46,7 +46,7 @@ func (s *Service) findReservationViews(db *gorm.DB, access listAccess, itemID *s
 	if err != nil {
 		return nil, fmt.Errorf("read reservations: %w", err)
 	}
-	defer rows.Close() //nolint:errcheck // rows.Err reports the same error.
+	defer rows.Close()
 
 	views := make(map[string]reservationView)
 	var reservedItemID string
