@@ -27,7 +27,7 @@ var signInCodeTexts = map[api.Language]signInCodeText{
 		SubjectFormat:     "%s is your Wishbow code",
 		Heading:           "Your sign-in code",
 		InstructionFormat: "Enter this code in the Wishbow app. It works once, for %d minutes.",
-		Footer:            "Don’t give this code to anyone. If you didn’t ask for it, you can ignore this e-mail.",
+		Footer:            "Don’t give this code to anyone. If you didn’t ask for it, you can ignore this email.",
 	},
 	api.LanguageDe: {
 		SubjectFormat:     "%s ist dein Wishbow-Code",
