@@ -165,11 +165,12 @@ func (s *Service) recordAttempt(ctx context.Context, row claimedRow, devices []*
 		nextAttemptAt = new(computeRetryTime(s.now(), row.AttemptCount, row.ExpiresAt))
 	}
 
+	// A different attempt_count means that the claim has run out and another instance has taken over.
 	err := s.db.WithContext(ctx).Exec(`
 		UPDATE reminders
 		SET state = ?, next_attempt_at = ?, sent_session_ids = sent_session_ids || string_to_array(?, ',')::uuid[]
-		WHERE id = ? AND state <> 'cancelled'`,
-		state, nextAttemptAt, strings.Join(sentSessionIDs, ","), row.Details.ID).Error
+		WHERE id = ? AND state <> 'cancelled' AND attempt_count = ?`,
+		state, nextAttemptAt, strings.Join(sentSessionIDs, ","), row.Details.ID, row.AttemptCount).Error
 	if err != nil {
 		return fmt.Errorf("record attempt of reminder %s: %w", row.Details.ID, err)
 	}
