@@ -20,8 +20,14 @@ export const tokenStore: TokenStore = {
       await tokenStore.clearToken();
       return null;
     }
-    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      // Android can invalidate the encryption key. Signing in again replaces the entry.
+      console.warn('getGenericPassword failed', error);
+      return null;
+    }
   },
 
   async writeToken(token) {
