@@ -24,6 +24,8 @@ const (
 	defaultTimeout = 7800 * time.Millisecond
 	// maxConcurrentDetections bounds the memory that pages and images occupy.
 	maxConcurrentDetections = 32
+	// maxConcurrentExtractions bounds the memory of parsed pages, which is many times their size.
+	maxConcurrentExtractions = 2
 )
 
 // Config adjusts the Service. Its zero value is right for production.
@@ -43,6 +45,7 @@ type Service struct {
 	fetcher     fetcher
 	rateLimiter *rateLimiter
 	detections  *semaphore.Weighted
+	extractions *semaphore.Weighted
 }
 
 // NewService returns a Service that keeps pictures in imageStore.
@@ -58,6 +61,7 @@ func NewService(imageStore *images.Store, now clock.Func, logger *slog.Logger, c
 		fetcher:     newFetcher(config.IsAddressAllowed),
 		rateLimiter: &rateLimiter{windowsByUserID: map[string]requestWindow{}},
 		detections:  semaphore.NewWeighted(maxConcurrentDetections),
+		extractions: semaphore.NewWeighted(maxConcurrentExtractions),
 	}
 }
 
@@ -90,7 +94,7 @@ func (s *Service) readDetails(ctx context.Context, userID, link string) (api.Lin
 	if err != nil {
 		return api.LinkDetails{}, err
 	}
-	extracted, err := product.Extract(bytes.NewReader(page.body), page.contentType, page.url)
+	extracted, err := s.extractProduct(ctx, page)
 	if err != nil {
 		return api.LinkDetails{}, err
 	}
@@ -100,6 +104,14 @@ func (s *Service) readDetails(ctx context.Context, userID, link string) (api.Lin
 		PriceAmount: extracted.PriceAmount,
 		Currency:    extracted.Currency,
 	}, nil
+}
+
+func (s *Service) extractProduct(ctx context.Context, page fetchedPage) (product.Product, error) {
+	if err := s.extractions.Acquire(ctx, 1); err != nil {
+		return product.Product{}, err
+	}
+	defer s.extractions.Release(1)
+	return product.Extract(bytes.NewReader(page.body), page.contentType, page.url)
 }
 
 // UploadImage stores a photo that the user took or chose.

@@ -15,6 +15,9 @@ const (
 	maxNodeCount = 200_000
 	// maxDepth makes deeper elements siblings, which bounds every walk over ancestors.
 	maxDepth = 128
+	// maxAttributeCount and maxStyleLength bound the cost of examining one element.
+	maxAttributeCount = 64
+	maxStyleLength    = 1000
 )
 
 var voidTags = buildSet("area base br col embed hr img input link meta param source track wbr")
@@ -78,7 +81,12 @@ func (b *treeBuilder) addElement(token html.Token) {
 	for len(b.openElements) > maxDepth || slices.Contains(implicitlyClosedTags[token.Data], b.getCurrentElement().Tag) {
 		b.openElements = b.openElements[:len(b.openElements)-1]
 	}
-	element := &Node{Tag: token.Data, attributes: token.Attr}
+	element := &Node{Tag: token.Data, attributes: token.Attr[:min(len(token.Attr), maxAttributeCount)]}
+	for index, attribute := range element.attributes {
+		if attribute.Key == "class" || attribute.Key == "style" {
+			element.attributes[index].Val = attribute.Val[:min(len(attribute.Val), maxStyleLength)]
+		}
+	}
 	b.addNode(element)
 	if token.Type == html.StartTagToken && !voidTags[token.Data] {
 		b.openElements = append(b.openElements, element)

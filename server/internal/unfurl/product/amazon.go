@@ -55,6 +55,11 @@ func readAmazon(page *page) (result evidence, isAmazon bool) {
 		result.imageURLs = append(result.imageURLs, image.Attribute("data-old-hires"), findLargestAmazonImage(image), image.Attribute("src"))
 	}
 	result.imageURLs = append(result.imageURLs, page.getMeta("og:image"))
+	for _, layout := range findElements(amazonLayoutIDs) {
+		if image := layout.Find(isAmazonProductImage); image != nil {
+			result.imageURLs = append(result.imageURLs, image.Attribute("src"))
+		}
+	}
 	if elementsByID["outOfStock"] == nil {
 		result.prices = readAmazonPrices(findElements(amazonPriceIDs), findElements(amazonPriceBoxIDs))
 	}
@@ -81,6 +86,11 @@ func isAmazonPriceToPay(node *dom.Node) bool {
 		return true
 	}
 	return node.HasClass("a-price") && !node.HasClass("a-text-price") && !node.HasAttribute("data-a-strike")
+}
+
+// isAmazonProductImage relies on the path: /images/I/ holds item photos, /images/G/ site graphics.
+func isAmazonProductImage(node *dom.Node) bool {
+	return node.Tag == "img" && strings.Contains(node.Attribute("src"), "/images/I/")
 }
 
 // findLargestAmazonImage reads data-a-dynamic-image, which maps each address to its dimensions.

@@ -33,7 +33,7 @@ func isBlockPage(page *page, sources []evidence) bool {
 	}
 	titles := slices.Clone(page.titles)
 	// The h1 of a cookie banner on a product page is not the only one.
-	if h1 := findSoleH1(page); h1 != nil && page.getMeta("og:title") == "" {
+	if h1 := getSole(page.mainHeadings); h1 != nil && page.getMeta("og:title") == "" {
 		titles = append(titles, h1.Text())
 	}
 	return slices.ContainsFunc(titles, blockTitlePattern.MatchString)

@@ -6,6 +6,9 @@ import (
 	"strings"
 )
 
+// maxValueCount bounds the values that are read from one list, which references can reach many times.
+const maxValueCount = 300
+
 // entity is a JSON object or a microdata item. A property holds one value or a []any of them.
 type entity map[string]any
 
@@ -20,7 +23,7 @@ func decodeJSON(source string) (any, error) {
 
 func listValues(value any) []any {
 	if values, isList := value.([]any); isList {
-		return values
+		return limitCount(values, maxValueCount)
 	}
 	if value == nil {
 		return nil
@@ -31,11 +34,8 @@ func listValues(value any) []any {
 func listEntities(value any) []entity {
 	var entities []entity
 	for _, element := range listValues(value) {
-		switch element := element.(type) {
-		case map[string]any:
-			entities = append(entities, element)
-		case []any:
-			entities = append(entities, listEntities(element)...)
+		if object, isObject := element.(map[string]any); isObject {
+			entities = append(entities, object)
 		}
 	}
 	return entities
@@ -70,7 +70,7 @@ func (e entity) getText(properties ...string) string {
 func formatValue(value any) string {
 	switch value := value.(type) {
 	case string:
-		return truncateField(strings.TrimSpace(value))
+		return strings.TrimSpace(truncateField(value))
 	case json.Number:
 		return truncateField(value.String())
 	case map[string]any:

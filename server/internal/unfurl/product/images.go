@@ -25,7 +25,7 @@ func listImageURLs(page *page, sources []evidence, title string, heading *dom.No
 	var imageURLs []string
 	sharingImageURL := page.getMeta("og:image")
 	for _, source := range sources {
-		candidates := source.imageURLs[:min(len(source.imageURLs), maxImageCandidateCount)]
+		candidates := limitCount(source.imageURLs, maxImageCandidateCount)
 		// Among the product's photos, the one in og:image is the shop's own choice.
 		isSharingImage := func(candidate string) bool { return getFileName(candidate) == getFileName(sharingImageURL) }
 		if !source.isLinkedVariant && sharingImageURL != "" && slices.ContainsFunc(candidates, isSharingImage) {
@@ -49,7 +49,7 @@ func getFileName(imageURL string) string {
 
 // selectImageURLs resolves candidates against the page and keeps the first few photos.
 func selectImageURLs(page *page, candidates []string, title string) []string {
-	baseURL, err := page.url.Parse(page.getAttribute("base", "href"))
+	baseURL, err := page.url.Parse(truncateField(page.getAttribute("base", "href")))
 	if err != nil {
 		baseURL = page.url
 	}
@@ -71,7 +71,8 @@ func selectImageURLs(page *page, candidates []string, title string) []string {
 func isPhotoURL(imageURL *url.URL, title string) bool {
 	imagePath := strings.ToLower(truncateField(imageURL.Path))
 	isWebURL := (imageURL.Scheme == "http" || imageURL.Scheme == "https") && imageURL.Host != ""
-	if !isWebURL || len(imagePath) <= 1 || path.Ext(imagePath) == ".svg" || path.Ext(imagePath) == ".ico" {
+	isTemplate := strings.Contains(imagePath, "{{")
+	if !isWebURL || isTemplate || len(imagePath) <= 1 || path.Ext(imagePath) == ".svg" || path.Ext(imagePath) == ".ico" {
 		return false
 	}
 	match := nonPhotoPattern.FindStringSubmatch(imagePath)

@@ -19,7 +19,10 @@ func readJSONLD(page *page) evidence {
 			value, err = decodeJSON(repairJSON(source))
 		}
 		if err == nil {
-			entities = append(entities, listEntities(value)...)
+			// Some shops nest the list of entities in another list.
+			for _, element := range listValues(value) {
+				entities = append(entities, listEntities(element)...)
+			}
 		}
 	}
 	return readSchemaEntities(page, entities)

@@ -34,7 +34,9 @@ const (
 	savingWords = `save|savings?|off|cashback|coupon|voucher|sparen|spare|sparst|ersparnis|gespart|rabatt|gutschein|` +
 		`économi\S*|réduction|remise|ahorr\S*|descuento|risparmi\S*|sconto|bespaar\S*|korting|ušetříte|oszczędz\S*|экономия`
 	conditionWords = `orders?|over|above|spend|bestellwert|warenwert|payments of|instal+ments?(?: of)?|monthly|monatlich|mtl|raten|` +
-		`mensualités|dès|subtotal|zwischensumme|grundpreis|unit price|lowest price|niedrigster|30 (?:days|tage\S*|dni|jours)|\d+ ?x(?: de)?`
+		`available from|used from|b-stock|gebraucht|mensualités|dès|subtotal|zwischensumme|grundpreis|unit price|lowest price|niedrigster|30 (?:days|tage\S*|dni|jours)|\d+ ?x(?: de)?`
+	unitWords   = `(?:k?g|kilo\S*|m?l|lit\S+|m|m²|m2|qm|oz|fl|lb|count)`
+	periodWords = `mo|month|monat|mois|mes|mese|maand|week|wk|year|yr|jahr`
 	// labelEnd lets a few short words stand between a label and its price, as in "shipping from $5".
 	labelEnd = `(?:[^\p{L}\d]+(?:up to|bis zu|\p{L}{1,5}))?[^\p{L}\d]*$`
 	// wordStart and wordEnd replace \b, which knows only ASCII letters.
@@ -47,11 +49,13 @@ var (
 	formerBeforePattern    = regexp.MustCompile(wordStart + `(?:` + formerWords + `)(?: price| preis)?[^\p{L}\d]*$`)
 	netBeforePattern       = regexp.MustCompile(wordStart + netWords + `[^\p{L}\d]*$`)
 	unrelatedBeforePattern = regexp.MustCompile(wordStart + `(?:` + costWords + `|` + savingWords + `|` + conditionWords + `)` + labelEnd)
+	unitBeforePattern      = regexp.MustCompile(wordStart + unitWords + ` ?[=:]$`)
+	saleLabelPattern       = regexp.MustCompile(`^(?:[^\p{L}]|sale|special|now|only|price|jetzt|nur|angebot|preis|promo|prix)*$`)
 	currentBeforePattern   = regexp.MustCompile(wordStart + `(?:now|only|price|jetzt|nur|preis|prix)\W*$`)
 
 	netAfterPattern       = regexp.MustCompile(`^[ (*]*` + netWords + wordEnd)
-	unitAfterPattern      = regexp.MustCompile(`^[ (*]*(?:/|(?:per|pro|par|por|je|a|im|al) )\s*(?:\d+ ?)?(?:k?g|kilo\S*|m?l|lit\S+|m|m²|m2|qm|oz|fl|lb|count|mo|month|monat|mois|mes|mese|maand|week|wk|year|yr|jahr)` + wordEnd)
-	unrelatedAfterPattern = regexp.MustCompile(`^ ?(?:de |di )?(?:` + costWords + `|` + savingWords + `|monthly|monatlich|mtl|or more|bestellwert|d'achat)` + wordEnd)
+	unitAfterPattern      = regexp.MustCompile(`^[ (*]*(?:/|(?:per|pro|par|por|je|a|im|al) )\s*(?:\d+ ?)?(?:` + unitWords + `|` + periodWords + `)` + wordEnd)
+	unrelatedAfterPattern = regexp.MustCompile(`^ ?(?:de |di )?(?:` + costWords + `|` + savingWords + `|monthly|monatlich|mtl|or more|with code|with card|for members|mit code|bestellwert|d'achat)` + wordEnd)
 	freeAfterPattern      = regexp.MustCompile(`free|frei|gratis|gratuit|offert|incl|inkl|calculated`)
 )
 
@@ -75,12 +79,17 @@ func (l labels) classify() priceKind {
 		return kindNet
 	case formerBeforePattern.MatchString(before):
 		return kindFormer
-	case unitAfterPattern.MatchString(after),
+	case unitAfterPattern.MatchString(after), unitBeforePattern.MatchString(before),
 		l.isLast && unrelatedAfterPattern.MatchString(after) && !freeAfterPattern.MatchString(after) && !strings.Contains(after, "%"),
 		unrelatedBeforePattern.MatchString(before) && !isDiscountBadge(before):
 		return kindUnrelated
 	}
 	return kindCurrent
+}
+
+// isSaleLabel reports whether the text before the price is empty or only announces a sale.
+func (l labels) isSaleLabel() bool {
+	return saleLabelPattern.MatchString(strings.ToLower(l.before))
 }
 
 // isDiscountBadge matches "20% off" and "Save 20% now", which stand before the price to pay.

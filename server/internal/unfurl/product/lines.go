@@ -60,10 +60,10 @@ func buildLines(nodes []*dom.Node, isSkipped func(*dom.Node) bool) []line {
 // readPriceText returns the text of an element that displays a price, with split numbers joined.
 func readPriceText(element *dom.Node) string {
 	var texts []string
-	for _, line := range buildLines(element.Descendants[:min(len(element.Descendants), maxPriceNodeCount)], (*dom.Node).IsHidden) {
+	for _, line := range buildLines(limitCount(element.Descendants, maxPriceNodeCount), (*dom.Node).IsHidden) {
 		texts = append(texts, line.text)
 	}
-	return truncateField(strings.Join(texts, "; "))
+	return truncatePriceText(strings.Join(texts, "; "))
 }
 
 func findBlock(node *dom.Node) *dom.Node {
@@ -77,8 +77,10 @@ func findBlock(node *dom.Node) *dom.Node {
 
 // continuesPrice detects a price whose symbol, units and cents are blocks set side by side.
 func continuesPrice(before, text string, node *dom.Node) bool {
+	firstWord, rest, _ := strings.Cut(text, " ")
+	isSymbolFirst := money.IsSymbol(firstWord) && !startsWithDigit(rest)
 	return money.IsSymbol(before) ||
-		endsWithDigit(before) && (money.IsSymbol(text) || fractionPattern.MatchString(text) || isCents(text, node))
+		endsWithDigit(before) && (isSymbolFirst || fractionPattern.MatchString(text) || isCents(text, node))
 }
 
 // appendText joins the parts of a number that is spread over several elements, and keeps other

@@ -17,7 +17,7 @@ func readMetaTags(page *page) evidence {
 		page.getMeta("twitter:image", "twitter:image:src"),
 	}}
 	for _, prefix := range priceTagPrefixes {
-		if match, isValid := money.ParseMetadata(page.meta[prefix+"amount"]); isValid {
+		if match, isValid := money.ParseMetadata(truncatePriceText(page.meta[prefix+"amount"])); isValid {
 			symbol := page.getMeta(prefix+"currency", "product:price:currency", "og:price:currency")
 			result.prices = append(result.prices, price{match.Amount, cmp.Or(symbol, match.Symbol)})
 		}

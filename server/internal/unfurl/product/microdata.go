@@ -13,54 +13,77 @@ var microdataProperties = map[string]bool{
 	"price": true, "priceCurrency": true, "priceType": true, "size": true, "sku": true, "url": true,
 }
 
-// readMicrodata reads schema.org data from itemprop attributes, and from their RDFa equivalents.
-func readMicrodata(page *page) evidence {
-	// unscoped collects the properties that are outside any item.
-	unscoped := entity{"@type": "Offer"}
-	var topLevel []entity
-	entitiesByElement := map[*dom.Node]entity{}
+var pageTypes = []string{"webpage", "itempage", "website"}
 
-	for _, node := range page.root.Descendants {
-		properties := strings.Fields(truncateField(node.FirstAttribute("itemprop", "property")))
-		itemType := node.FirstAttribute("itemtype", "typeof")
-		isItem := itemType != "" || node.HasAttribute("itemscope")
-		if !isItem && len(properties) == 0 {
-			continue
-		}
-		owner := findOwner(node, entitiesByElement)
-		if isItem {
-			item := entity{"@type": itemType}
-			entitiesByElement[node] = item
-			if owner == nil || len(properties) == 0 || !owner.hasType(productTypes...) && item.hasType("offer") {
-				topLevel = append(topLevel, item)
-			}
-			// An offer belongs to the product around it even where the template omits itemprop.
-			if owner != nil && len(properties) == 0 && item.hasType(offerTypes...) {
-				properties = []string{"offers"}
-			}
-			for _, property := range properties {
-				addProperty(owner, property, map[string]any(item))
-			}
-			continue
-		}
-		if owner == nil || owner.hasType("webpage", "itempage", "website") {
-			owner = unscoped
-		}
-		for _, property := range properties {
-			if property = strings.TrimPrefix(property, "schema:"); microdataProperties[property] {
-				addProperty(owner, property, readPropertyValue(node, property))
-			}
-		}
-	}
-	if len(listValues(unscoped["price"])) == 1 {
-		topLevel = append(topLevel, unscoped)
-	}
-	return readSchemaEntities(page, topLevel)
+const (
+	maxMicrodataElementCount = 3000
+	// maxPropertyCount bounds the names in one itemprop attribute.
+	maxPropertyCount = 3
+)
+
+// microdata converts itemprop attributes, and their RDFa equivalents, to entities.
+type microdata struct {
+	topLevel          []entity
+	entitiesByElement map[*dom.Node]entity
+	// unscoped collects the properties that are outside any product or offer.
+	unscoped entity
 }
 
-func findOwner(node *dom.Node, entitiesByElement map[*dom.Node]entity) entity {
-	for ancestor := range node.Ancestors() {
-		if owner, isItem := entitiesByElement[ancestor]; isItem {
+// readMicrodata reads the schema.org data in the page's elements.
+func readMicrodata(page *page) evidence {
+	data := microdata{entitiesByElement: map[*dom.Node]entity{}, unscoped: entity{"@type": "Offer"}}
+	elementCount := 0
+	for _, node := range page.root.Descendants {
+		properties := limitCount(strings.Fields(truncateField(node.FirstAttribute("itemprop", "property"))), maxPropertyCount)
+		switch itemType := node.FirstAttribute("itemtype", "typeof"); {
+		case itemType != "" || node.HasAttribute("itemscope"):
+			data.addItem(node, entity{"@type": itemType}, properties)
+		case len(properties) > 0:
+			data.addValue(node, properties)
+		default:
+			continue
+		}
+		if elementCount++; elementCount == maxMicrodataElementCount {
+			break
+		}
+	}
+	if len(listValues(data.unscoped["price"])) == 1 {
+		data.topLevel = append(data.topLevel, data.unscoped)
+	}
+	return readSchemaEntities(page, data.topLevel)
+}
+
+func (m *microdata) addItem(element *dom.Node, item entity, properties []string) {
+	m.entitiesByElement[element] = item
+	owner := m.findOwner(element)
+	switch {
+	case item.hasType(offerTypes...) && owner.hasType(productTypes...):
+		// An offer belongs to the product around it even where the template omits itemprop.
+		properties = []string{"offers"}
+	case owner == nil, len(properties) == 0, item.hasType(offerTypes...) && owner.hasType(pageTypes...):
+		m.topLevel = append(m.topLevel, item)
+		return
+	}
+	for _, property := range properties {
+		addProperty(owner, strings.TrimPrefix(property, "schema:"), map[string]any(item))
+	}
+}
+
+func (m *microdata) addValue(element *dom.Node, properties []string) {
+	owner := m.findOwner(element)
+	if owner == nil || owner.hasType(pageTypes...) {
+		owner = m.unscoped
+	}
+	for _, property := range properties {
+		if property = strings.TrimPrefix(property, "schema:"); microdataProperties[property] {
+			addProperty(owner, property, readPropertyValue(element, property))
+		}
+	}
+}
+
+func (m *microdata) findOwner(element *dom.Node) entity {
+	for ancestor := range element.Ancestors() {
+		if owner, isItem := m.entitiesByElement[ancestor]; isItem {
 			return owner
 		}
 	}
@@ -68,9 +91,7 @@ func findOwner(node *dom.Node, entitiesByElement map[*dom.Node]entity) entity {
 }
 
 func addProperty(owner entity, property string, value any) {
-	if owner != nil {
-		owner[property] = append(listValues(owner[property]), value)
-	}
+	owner[property] = append(listValues(owner[property]), value)
 }
 
 func readPropertyValue(element *dom.Node, property string) string {

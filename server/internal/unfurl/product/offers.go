@@ -8,6 +8,8 @@ import (
 	"wishbow/server/internal/unfurl/money"
 )
 
+const maxSpecificationCount = 8
+
 // listVariants returns one variant for each offer of a schema.org product and of its variants.
 func (g *schemaGraph) listVariants(product entity) []variant {
 	var variants []variant
@@ -52,7 +54,7 @@ func (g *schemaGraph) listOffers(product entity) []entity {
 
 func readOfferPrices(offer entity) []price {
 	var salePrices, otherPrices []price
-	for _, specification := range offer.getEntities("priceSpecification") {
+	for _, specification := range limitCount(offer.getEntities("priceSpecification"), maxSpecificationCount) {
 		symbol := cmp.Or(specification.getText("priceCurrency"), offer.getText("priceCurrency"))
 		priceType := strings.ToLower(specification.getText("priceType"))
 		switch {
@@ -77,7 +79,7 @@ func isConditionalSpecification(specification entity) bool {
 
 // appendPrice adds the price in a metadata field to prices, if it is valid.
 func appendPrice(prices []price, text, symbol string) []price {
-	match, isValid := money.ParseMetadata(unescapeEntities(text))
+	match, isValid := money.ParseMetadata(truncatePriceText(unescapeEntities(text)))
 	if !isValid {
 		return prices
 	}

@@ -1,6 +1,7 @@
 package product
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -10,6 +11,9 @@ import (
 // minProductCardCount is the number of alike siblings with a price that make a product list.
 const minProductCardCount = 3
 
+// orderLinkPattern matches an order button that is a link, whose label can hold the price.
+var orderLinkPattern = regexp.MustCompile(`(?i)\b(?:add|buy|cart|basket|warenkorb)\b`)
+
 var otherContentRoles = []string{
 	"related", "upsell", "up-sell", "crosssell", "cross-sell", "crosselling", "recommend", "similar", "recently",
 	"accessories", "minicart", "mini-cart", "cart-drawer", "newsletter", "breadcrumb", "announcement",
@@ -17,8 +21,8 @@ var otherContentRoles = []string{
 
 // isOtherContent matches navigation, recommendations and links to other pages.
 func isOtherContent(page *page, element *dom.Node) bool {
-	if element.Tag == "a" {
-		link, err := page.url.Parse(element.Attribute("href"))
+	if href := element.Attribute("href"); element.Tag == "a" && !orderLinkPattern.MatchString(truncateField(href)) {
+		link, err := page.url.Parse(href)
 		return err == nil && link.Opaque == "" && (link.Path != page.url.Path || link.RawQuery != page.url.RawQuery)
 	}
 	return isOtherSection(element)
@@ -32,7 +36,7 @@ func isOtherSection(element *dom.Node) bool {
 func isInsideOtherContent(node *dom.Node) bool {
 	for ancestor := range node.Ancestors() {
 		if isOtherSection(ancestor) {
-			return ancestor.Find(isH1) == nil
+			return ancestor.Find(func(node *dom.Node) bool { return node.Tag == "h1" }) == nil
 		}
 	}
 	return false

@@ -18,8 +18,9 @@ type page struct {
 	meta          map[string]string
 	elementsByTag map[string][]*dom.Node
 	// titles are the og:title and the title element without the shop's name.
-	titles    []string
-	shopNames []string
+	titles       []string
+	shopNames    []string
+	mainHeadings []*dom.Node
 }
 
 func newPage(root *dom.Node, pageURL *url.URL) *page {
@@ -40,6 +41,7 @@ func newPage(root *dom.Node, pageURL *url.URL) *page {
 		p.meta[name] = cmp.Or(p.meta[name], strings.TrimSpace(element.Attribute("content")))
 	}
 	p.shopNames = listShopNames(p)
+	p.mainHeadings = listMainHeadings(p)
 	for _, title := range []string{p.getMeta("og:title", "twitter:title"), p.getDocumentTitle()} {
 		if title = removeShopName(cleanText(title), p.shopNames); title != "" {
 			p.titles = append(p.titles, title)

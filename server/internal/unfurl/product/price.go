@@ -24,7 +24,7 @@ func choosePrice(page *page, sources []evidence, visible []visiblePrice) price {
 	for _, source := range sources {
 		if source.isLinkedVariant {
 			// The page may display its default variant and switch by script.
-			return cmp.Or(findConfirmedPrice(source.prices, visible), correctVariantPrice(source.prices[0], visible))
+			return cmp.Or(findConfirmedPrice(source.prices, visible), correctListPrice(source.prices[0], visible))
 		}
 		declared = append(declared, source.prices...)
 	}
@@ -34,9 +34,6 @@ func choosePrice(page *page, sources []evidence, visible []visiblePrice) price {
 		return main.price
 	}
 	if confirmed := findConfirmedPrice(declared, visible); confirmed.amount != 0 {
-		if isGrossOf(main.amount, confirmed.amount) && isNeighborOfAmount(main, confirmed.amount, visible) {
-			return main.price
-		}
 		return confirmed
 	}
 	return chooseUnconfirmedPrice(page, declared, main, visible)
@@ -58,8 +55,8 @@ func findConfirmedPrice(declared []price, visible []visiblePrice) price {
 	return price{}
 }
 
-// correctVariantPrice returns the sale price if the page displays declared as struck through.
-func correctVariantPrice(declared price, visible []visiblePrice) price {
+// correctListPrice returns the sale price if the page displays declared as struck through.
+func correctListPrice(declared price, visible []visiblePrice) price {
 	for _, shown := range visible {
 		if shown.amount == declared.amount && shown.kind == kindFormer {
 			if reduced, isReduced := findReducedPrice(shown, visible); isReduced {
@@ -72,17 +69,13 @@ func correctVariantPrice(declared price, visible []visiblePrice) price {
 
 func chooseUnconfirmedPrice(page *page, declared []price, main visiblePrice, visible []visiblePrice) price {
 	first := declared[0]
-	if corrected := correctVariantPrice(first, visible); corrected != first {
+	if corrected := correctListPrice(first, visible); corrected != first {
 		return corrected
 	}
-	isOtherCurrency := main.isInPriceElement && money.IsSymbol(first.symbol) &&
-		first.symbol != main.symbol && !money.IsSymbolOf(main.symbol, first.symbol)
-	if isOtherCurrency || slices.ContainsFunc(declared, func(net price) bool { return isGrossOf(main.amount, net.amount) }) {
-		return main.price
-	}
-
-	hasSeveralAmounts := slices.ContainsFunc(declared, func(other price) bool { return other.amount != first.amount })
-	if hasSeveralAmounts && hasVariantParameter(page) {
+	// Without a match in the metadata, the first price may be that of another variant.
+	isVariantUnknown := hasVariantParameter(page) &&
+		slices.ContainsFunc(declared, func(other price) bool { return other.amount != first.amount })
+	if isVariantUnknown || isContradictedBy(main, first, visible) {
 		return main.price
 	}
 	for _, other := range declared {
@@ -93,12 +86,34 @@ func chooseUnconfirmedPrice(page *page, declared []price, main visiblePrice, vis
 	return first
 }
 
+// isContradictedBy reports whether main shows declared to be without VAT, in cents, in another
+// currency or out of date.
+func isContradictedBy(main visiblePrice, declared price, visible []visiblePrice) bool {
+	if isGrossOf(main.amount, declared.amount) || main.amount*100 == declared.amount {
+		return true
+	}
+	if !main.isInPriceElement {
+		return false
+	}
+	if money.IsSymbol(declared.symbol) && declared.symbol != main.symbol && !money.IsSymbolOf(main.symbol, declared.symbol) {
+		return true
+	}
+	isDisplayed := slices.ContainsFunc(visible, func(shown visiblePrice) bool {
+		return shown.amount == declared.amount && shown.kind == kindUnrelated
+	})
+	isComparable := main.amount*2 >= declared.amount && main.amount <= declared.amount*2
+	return !isDisplayed && isComparable && main.isPriceTagAfterHeading() && !isGrossOf(declared.amount, main.amount)
+}
+
+func (p visiblePrice) isPriceTagAfterHeading() bool {
+	return p.isStandalone && !p.isBeforeHeading && p.textDistance <= maxPlainPriceDistance
+}
+
 // findMainVisiblePrice returns the first current price that is set like a price tag, or the zero value.
 func findMainVisiblePrice(visible []visiblePrice) visiblePrice {
 	for _, shown := range visible {
 		isMarked := shown.isInPriceElement && shown.textDistance <= maxPriceElementDistance
-		isPlain := shown.isStandalone && !shown.isBeforeHeading && shown.textDistance <= maxPlainPriceDistance
-		if shown.kind == kindCurrent && (isMarked || isPlain) {
+		if shown.kind == kindCurrent && (isMarked || shown.isPriceTagAfterHeading()) {
 			return preferReducedPrice(shown, visible)
 		}
 	}
@@ -108,16 +123,13 @@ func findMainVisiblePrice(visible []visiblePrice) visiblePrice {
 // preferReducedPrice handles a former price that only a style sheet strikes through: of two
 // neighbouring prices the lower one is current, unless it is the same price without VAT.
 func preferReducedPrice(shown visiblePrice, visible []visiblePrice) visiblePrice {
-	if reduced, isReduced := findReducedPrice(shown, visible); isReduced && !isGrossOf(shown.amount, reduced.amount) {
-		return reduced
+	reduced, isReduced := findReducedPrice(shown, visible)
+	// 49.99 and 39.99 are 25% apart like a gross and a net price, but VAT rarely keeps the cents.
+	isNetPrice := isGrossOf(shown.amount, reduced.amount) && shown.amount%100 != reduced.amount%100
+	if !isReduced || !reduced.canBeSalePrice || isNetPrice {
+		return shown
 	}
-	return shown
-}
-
-func isNeighborOfAmount(shown visiblePrice, amount money.Amount, visible []visiblePrice) bool {
-	return slices.ContainsFunc(visible, func(other visiblePrice) bool {
-		return other.amount == amount && other.isNeighborOf(shown)
-	})
+	return reduced
 }
 
 // isGrossOf reports whether gross is net plus VAT, give or take rounding.

@@ -64,11 +64,11 @@ func extractGeneral(page *page) Product {
 	for _, readSource := range metadataSources {
 		sources = append(sources, readSource(page))
 	}
-	title, heading := chooseTitle(page, sources)
 	if isBlockPage(page, sources) {
 		return Product{}
 	}
 
+	title, heading := chooseTitle(page, sources)
 	chosenPrice := choosePrice(page, sources, readVisiblePrices(page, heading))
 	if chosenPrice.amount == 0 {
 		chosenPrice = readScriptPrice(page, title)
@@ -86,6 +86,19 @@ func buildProduct(page *page, title string, imageURLs []string, chosenPrice pric
 		product.Currency = resolveCurrency(page, chosenPrice.symbol)
 	}
 	return product
+}
+
+// getSole returns the only element, or nil if there are none or several.
+func getSole(elements []*dom.Node) *dom.Node {
+	if len(elements) != 1 {
+		return nil
+	}
+	return elements[0]
+}
+
+// limitCount returns at most the first maxCount of values.
+func limitCount[T any](values []T, maxCount int) []T {
+	return values[:min(len(values), maxCount)]
 }
 
 // getFirst returns the first of values, or the zero value.

@@ -36,7 +36,9 @@ func readSchemaEntities(page *page, entities []entity) evidence {
 			result.names = append(result.names, name)
 		}
 		result.imageURLs = append(result.imageURLs, graph.listImageURLs(product)...)
-		variants = append(variants, graph.listVariants(product)...)
+		if len(variants) < maxVariantCount {
+			variants = append(variants, graph.listVariants(product)...)
+		}
 	}
 	if len(variants) == 0 && len(graph.offers) == 1 && len(graph.products) <= 1 {
 		variants = graph.listVariants(entity{"offers": map[string]any(graph.offers[0])})
@@ -65,7 +67,6 @@ func (g *schemaGraph) addEntities(entities []entity) {
 // resolveEntities returns the entities in a property, with each {"@id": …} replaced by its target.
 func (g *schemaGraph) resolveEntities(item entity, property string) []entity {
 	entities := item.getEntities(property)
-	entities = entities[:min(len(entities), maxVariantCount)]
 	for index, reference := range entities {
 		if target := g.entitiesByID[reference.getText("@id")]; target != nil && len(reference) <= 2 {
 			entities[index] = target
@@ -90,9 +91,9 @@ func (g *schemaGraph) listImageURLs(item entity) []string {
 // selectMainProducts drops recommendations and listed products. Several entities can remain,
 // because plug-ins each describe the product again and some shops give one entity per variant.
 func selectMainProducts(page *page, products []entity) []entity {
-	products = products[:min(len(products), maxProductCount)]
+	products = limitCount(products, maxProductCount)
 	references := slices.Clone(page.titles)
-	if h1 := findSoleH1(page); h1 != nil {
+	if h1 := getSole(page.mainHeadings); h1 != nil {
 		references = append(references, cleanText(h1.Text()))
 	}
 

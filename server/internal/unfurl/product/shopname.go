@@ -17,7 +17,7 @@ const (
 var (
 	titleSeparatorPattern = regexp.MustCompile(` ?\| ?| (?:[-–—·•»:/]|::) |: `)
 	// shopPrepositionPattern matches the " bei " of "Kettle bei Shop".
-	shopPrepositionPattern = regexp.MustCompile(` (?:at|bei|bij|chez|from|su|sur) `)
+	shopPrepositionPattern = regexp.MustCompile(` (?:at|bei|bij|chez|from|on|su|sur) `)
 	callToBuyPattern       = regexp.MustCompile(`(?i)(?: (?:jetzt|günstig|online))* (?:kaufen|bestellen|kopen\??)$`)
 )
 
@@ -28,7 +28,7 @@ func listShopNames(page *page) []string {
 		label, _, _ := strings.Cut(domain, ".")
 		names = append(names, joinWords(label), joinWords(domain), joinWords(page.url.Hostname()))
 	}
-	siteName := titleSeparatorPattern.Split(cleanText(page.getMeta("og:site_name", "application-name")), 2)[0]
+	siteName := titleSeparatorPattern.Split(cleanText(page.getMeta("og:site_name", "og:site", "application-name")), 2)[0]
 	if len(splitWords(siteName)) <= maxShopNameWordCount {
 		names = append(names, joinWords(siteName))
 	}
@@ -39,8 +39,8 @@ func isShopName(text string, shopNames []string) bool {
 	return slices.Contains(shopNames, joinWords(text))
 }
 
-// isShopSuffix also accepts a few words around the name, as in "ACME Online Shop".
-func isShopSuffix(text string, shopNames []string) bool {
+// mentionsShop also accepts a few words around the name, as in "ACME Online Shop".
+func mentionsShop(text string, shopNames []string) bool {
 	words := splitWords(text)
 	if len(words) > maxShopNameWordCount {
 		return false
@@ -62,14 +62,18 @@ func removeShopName(title string, shopNames []string) string {
 	}
 	// What follows a vertical bar is a category, a slogan or the shop.
 	title, _, _ = strings.Cut(title, " | ")
+	if title = removeShopSuffix(title, shopNames); isShopName(title, shopNames) {
+		return ""
+	}
+	return callToBuyPattern.ReplaceAllString(title, "")
+}
+
+func removeShopSuffix(title string, shopNames []string) string {
 	for _, pattern := range []*regexp.Regexp{titleSeparatorPattern, shopPrepositionPattern} {
 		spans := pattern.FindAllStringIndex(title, -1)
-		if last := len(spans) - 1; last >= 0 && isShopSuffix(title[spans[last][1]:], shopNames) {
+		if last := len(spans) - 1; last >= 0 && mentionsShop(title[spans[last][1]:], shopNames) {
 			title = title[:spans[last][0]]
 		}
 	}
-	if isShopName(title, shopNames) {
-		return ""
-	}
-	return strings.TrimSpace(callToBuyPattern.ReplaceAllString(title, ""))
+	return title
 }

@@ -10,8 +10,11 @@ import (
 	"wishbow/server/internal/unfurl/dom"
 )
 
-// maxFieldLength bounds, in bytes, the names and class lists that are examined.
-const maxFieldLength = 1000
+// Limits, in bytes, on the text that is examined for a name or class list, and for one price.
+const (
+	maxFieldLength     = 1000
+	maxPriceTextLength = 200
+)
 
 var (
 	// entityPattern requires the semicolon, so that "Cut&copy" stays as it is.
@@ -46,6 +49,11 @@ func collapseSpaces(text string) string {
 
 func truncateField(text string) string {
 	return text[:min(len(text), maxFieldLength)]
+}
+
+func truncatePriceText(text string) string {
+	text = collapseSpaces(truncateField(text))
+	return text[:min(len(text), maxPriceTextLength)]
 }
 
 // splitWords returns the lower-case runs of letters and digits in text.

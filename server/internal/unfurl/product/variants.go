@@ -26,7 +26,7 @@ type variant struct {
 
 // addVariants adds the linked variant to result, or all variants if the link singles out none.
 func addVariants(page *page, result evidence, variants []variant) evidence {
-	variants = slices.DeleteFunc(variants[:min(len(variants), maxVariantCount)],
+	variants = slices.DeleteFunc(limitCount(variants, maxVariantCount),
 		func(candidate variant) bool { return len(candidate.prices) == 0 })
 	if linked := selectLinkedVariants(page, variants); len(linked) < len(variants) {
 		variants = linked

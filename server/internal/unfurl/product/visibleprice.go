@@ -1,8 +1,6 @@
 package product
 
 import (
-	"regexp"
-	"slices"
 	"strings"
 
 	"wishbow/server/internal/unfurl/dom"
@@ -17,25 +15,14 @@ const (
 
 const (
 	maxVisiblePriceCount = 24
-	// maxWrapperSize is the size, in nodes, up to which an ancestor describes the price in it.
-	maxWrapperSize = 40
+	// maxTextDistance is how many bytes of text are searched on each side of the heading.
+	maxTextDistance = 20_000
 	// maxNeighborDistance is the distance, in nodes, up to which two prices belong to one offer.
 	maxNeighborDistance = 30
 	// maxStandaloneTextLength is how many bytes of other text a line can have and still be a price tag.
 	maxStandaloneTextLength = 30
 	// maxReductionFactor tells a sale price from a small fee next to the price.
 	maxReductionFactor = 5
-)
-
-// The patterns apply to the result of getRoleNames.
-var (
-	priceRolePattern  = regexp.MustCompile(`price|preis|prix|precio|prezzo|preco|prijs|pris|cena|money|amount`)
-	struckRolePattern = regexp.MustCompile(`(?:^|[^:])line-?through|strike|crossed|barre`)
-	formerRolePattern = regexp.MustCompile(`(?:^|[^a-z])(?:old|was|rrp|uvp|msrp)|price-?(?:old|was)|compare|original|previous|` +
-		`(?:list|before|regular|standard|base)[-_]*price|price[-_]*(?:list|before|regular|standard)|streich`)
-	netRolePattern       = regexp.MustCompile(`(?:excl(?:uding)?|ex|without)[-_]?(?:tax|vat)|netto|price[-_]net\b`)
-	unrelatedRolePattern = regexp.MustCompile(`shipping|delivery|versand|instal+ment|financ|klarna|afterpay|monthly|` +
-		`saving|(?:^|[^a-z])saved?(?:$|[^a-z])|discount[-_]*amount|per[-_]?unit|price[-_]*per|grundpreis|coupon`)
 )
 
 // visiblePrice is a price that the page displays near the product's name.
@@ -46,7 +33,9 @@ type visiblePrice struct {
 	// isInPriceElement means that the template names an element around it as a price.
 	isInPriceElement bool
 	// isStandalone means that its line holds little else, unlike a sentence that mentions a price.
-	isStandalone    bool
+	isStandalone bool
+	// canBeSalePrice means that no label, such as "Members", sets it apart from the price before it.
+	canBeSalePrice  bool
 	isBeforeHeading bool
 	// textDistance is the number of bytes of text between the heading and the price.
 	textDistance int
@@ -71,7 +60,7 @@ func readVisiblePrices(page *page, heading *dom.Node) []visiblePrice {
 	prices = removeProductCardPrices(prices, heading)
 	var formerCandidates []int
 	for index := range prices {
-		if classifyByMarkup(&prices[index], prices) {
+		if classifyByMarkup(&prices[index], prices, heading) {
 			formerCandidates = append(formerCandidates, index)
 		}
 	}
@@ -111,14 +100,17 @@ func findVisiblePrices(lines []line) []visiblePrice {
 				labels.before = previousLabel
 			}
 			prices = append(prices, visiblePrice{
-				price:        price{match.Amount, match.Symbol},
-				kind:         labels.classify(),
-				node:         line.findNode(match.Start),
-				isStandalone: isStandalone,
-				textDistance: textDistance,
+				price:          price{match.Amount, match.Symbol},
+				kind:           labels.classify(),
+				node:           line.findNode(match.Start),
+				isStandalone:   isStandalone,
+				canBeSalePrice: labels.isSaleLabel(),
+				textDistance:   textDistance,
 			})
 		}
-		textDistance += len(line.text)
+		if textDistance += len(line.text); textDistance > maxTextDistance {
+			break
+		}
 		previousLabel = ""
 		if strings.HasSuffix(line.text, ":") {
 			previousLabel = line.text
@@ -138,44 +130,6 @@ func getLabels(text string, matches []money.Match, index int) labels {
 	}
 	result.before, result.after = text[start:matches[index].Start], text[matches[index].End:end]
 	return result
-}
-
-// classifyByMarkup refines target from the elements around it, and reports whether a class hints
-// at a former price. An element that also holds another amount says nothing about the kind.
-func classifyByMarkup(target *visiblePrice, prices []visiblePrice) (hasFormerRole bool) {
-	for element := range target.node.Ancestors() {
-		if len(element.Descendants) > maxWrapperSize && element != target.node.Parent {
-			break
-		}
-		roles := getRoleNames(element)
-		if priceRolePattern.MatchString(roles) || element.Attribute("itemprop") == "price" {
-			target.isInPriceElement = true
-		}
-		isShared := slices.ContainsFunc(prices, func(other visiblePrice) bool {
-			return other.amount != target.amount && element.Contains(other.node)
-		})
-		switch {
-		case isStruckThrough(element), !isShared && struckRolePattern.MatchString(roles):
-			target.kind = kindFormer
-		case isShared || target.kind != kindCurrent:
-		case netRolePattern.MatchString(roles):
-			target.kind = kindNet
-		case unrelatedRolePattern.MatchString(roles) && element.Find(isH1) == nil:
-			target.kind = kindUnrelated
-		case formerRolePattern.MatchString(roles):
-			hasFormerRole = true
-		}
-	}
-	return hasFormerRole && target.kind == kindCurrent
-}
-
-func isH1(node *dom.Node) bool {
-	return node.Tag == "h1"
-}
-
-func isStruckThrough(element *dom.Node) bool {
-	return element.Tag == "del" || element.Tag == "s" || element.Tag == "strike" ||
-		strings.Contains(element.Attribute("style"), "line-through")
 }
 
 // findReducedPrice returns a lower current price that is displayed next to former.

@@ -1,0 +1,60 @@
+package apptest
+
+import (
+	"bytes"
+	"image"
+	"image/color"
+	"image/png"
+	"mime/multipart"
+	"net/http"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/disintegration/imaging"
+	"github.com/stretchr/testify/require"
+)
+
+// EncodePNG returns a PNG file of one colour.
+func EncodePNG(t testing.TB, width, height int, fill color.Color) []byte {
+	t.Helper()
+	var file bytes.Buffer
+	require.NoError(t, png.Encode(&file, imaging.New(width, height, fill)))
+	return file.Bytes()
+}
+
+// PostImage uploads file to POST /images.
+func (c *Client) PostImage(file []byte) *Response {
+	c.Server.t.Helper()
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	part, err := form.CreateFormFile("file", "photo")
+	require.NoError(c.Server.t, err)
+	_, err = part.Write(file)
+	require.NoError(c.Server.t, err)
+	require.NoError(c.Server.t, form.Close())
+	return c.SendRaw(http.MethodPost, "/images", form.FormDataContentType(), body.Bytes())
+}
+
+// GetImage requests an imageUrl of the server without a session.
+func (s *Server) GetImage(imageURL string) *Response {
+	return s.NewClient().Get(strings.TrimPrefix(imageURL, PublicURL))
+}
+
+// DecodeImage returns the picture at an imageUrl of the server.
+func (s *Server) DecodeImage(imageURL string) image.Image {
+	s.t.Helper()
+	response := s.GetImage(imageURL)
+	response.RequireStatus(http.StatusOK)
+	picture, err := imaging.Decode(bytes.NewReader(response.Body))
+	require.NoError(s.t, err)
+	return picture
+}
+
+// CountImageFiles returns the number of files in the image directory. Each image has two.
+func (s *Server) CountImageFiles() int {
+	s.t.Helper()
+	entries, err := os.ReadDir(s.Config.ImageDirectory)
+	require.NoError(s.t, err)
+	return len(entries)
+}
