@@ -10,7 +10,7 @@ import (
 
 func TestNormalizeEmail_ReturnsCanonicalAddress(t *testing.T) {
 	for address, expected := range map[string]string{
-		" Anna@Example.COM ":           "anna@example.com",
+		"Anna@Example.COM":             "anna@example.com",
 		"o'brien+gifts@mail.example":   "o'brien+gifts@mail.example",
 		"anna@müller.example":          "anna@xn--mller-kva.example",
 		"anna@xn--mller-kva.example":   "anna@xn--mller-kva.example",

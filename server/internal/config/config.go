@@ -83,11 +83,33 @@ type Site struct {
 func Load(environment []string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
 	if err != nil {
-		return Config{}, fmt.Errorf("invalid configuration: %w", err)
+		return Config{}, fmt.Errorf("invalid configuration:\n%w", describeParseErrors(err))
 	}
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
 	if err := errors.Join(config.validate()...); err != nil {
 		return Config{}, fmt.Errorf("invalid configuration:\n%w", err)
 	}
 	return config, nil
+}
+
+// variablesByField names the variables whose values are parsed; the parser reports only the Go field.
+var variablesByField = map[string]string{
+	"DatabaseMaxConnections": "DATABASE_MAX_CONNECTIONS",
+	"TrustedProxies":         "TRUSTED_PROXIES",
+	"LogLevel":               "LOG_LEVEL",
+	"Port":                   "SMTP_PORT",
+}
+
+// describeParseErrors returns one line for each problem in err.
+func describeParseErrors(err error) error {
+	aggregate, isAggregate := errors.AsType[env.AggregateError](err)
+	if !isAggregate {
+		return err
+	}
+	for index, problem := range aggregate.Errors {
+		if parseError, ok := errors.AsType[env.ParseError](problem); ok {
+			aggregate.Errors[index] = fmt.Errorf("%s is invalid: %w", variablesByField[parseError.Name], parseError.Err)
+		}
+	}
+	return errors.Join(aggregate.Errors...)
 }

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"wishbow/server/api"
 	"wishbow/server/internal/auth"
 	"wishbow/server/internal/images"
 	"wishbow/server/internal/live"
@@ -22,8 +21,6 @@ type Services struct {
 
 // Handlers implements the operations of the OpenAPI file.
 type Handlers struct {
-	api.StrictServerInterface
-
 	auth      *auth.Service
 	wishlists *wishlist.Service
 	reminders *reminder.Service
