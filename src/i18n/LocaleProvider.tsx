@@ -1,0 +1,18 @@
+import { useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
+import { getCountry } from 'react-native-localize';
+import { FormattersContext } from '../hooks/useFormatters';
+import { createFormatters } from '../utils/formatters';
+import { i18n } from '.';
+import { useLanguage } from './useLanguage';
+
+/** Applies the language to texts, and the language and the device's region to dates and prices. */
+export function LocaleProvider({ children }: PropsWithChildren) {
+  const language = useLanguage();
+  const formatters = useMemo(() => createFormatters(`${language}-${getCountry()}`), [language]);
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  return <FormattersContext value={formatters}>{children}</FormattersContext>;
+}
