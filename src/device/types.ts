@@ -1,5 +1,5 @@
 import type { ComponentType, RefObject } from 'react';
-import type { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -79,7 +79,7 @@ export interface SystemShare {
 export interface ViewCapture {
   /** Renders `view` to a PNG that is `pixelWidth` × `pixelHeight` pixels and resolves to its URI. */
   captureView(
-    view: RefObject<View | null>,
+    view: RefObject<ViewInstance | null>,
     size: { pixelWidth: number; pixelHeight: number },
   ): Promise<string>;
 }
@@ -98,8 +98,7 @@ export interface PickedPhoto {
 }
 
 export type PhotoPickResult =
-  | { status: 'picked'; photo: PickedPhoto }
-  | { status: 'cancelled' | 'denied' | 'unavailable' };
+  { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;

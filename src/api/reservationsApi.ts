@@ -1,0 +1,53 @@
+import { baseApi, invalidateList } from './baseApi';
+import type { MyReservation, Notice, Schemas } from './types';
+
+export const reservationsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    createReservation: build.mutation<
+      Schemas['Reservation'],
+      { listId: string; itemId: string; data: Schemas['ReservationCreation'] }
+    >({
+      query: ({ itemId, data }) => ({ method: 'POST', url: `/items/${itemId}/reservations`, data }),
+      invalidatesTags: invalidateList,
+    }),
+    deleteReservation: build.mutation<
+      void,
+      { listId: string; itemId: string; reservationId: string }
+    >({
+      query: ({ reservationId }) => ({ method: 'DELETE', url: `/reservations/${reservationId}` }),
+      invalidatesTags: invalidateList,
+    }),
+    updateReservation: build.mutation<
+      Schemas['Reservation'],
+      { reservationId: string; data: Schemas['ReservationUpdate'] }
+    >({
+      query: ({ reservationId, data }) => ({
+        method: 'PATCH',
+        url: `/reservations/${reservationId}`,
+        data,
+      }),
+      invalidatesTags: ['MyReservations'],
+    }),
+    getMyReservations: build.query<MyReservation[], void>({
+      query: () => ({ url: '/me/reservations' }),
+      providesTags: ['MyReservations'],
+    }),
+    getNotices: build.query<Notice[], void>({
+      query: () => ({ url: '/me/notices' }),
+      providesTags: ['Notices'],
+    }),
+    dismissNotice: build.mutation<void, string>({
+      query: noticeId => ({ method: 'DELETE', url: `/me/notices/${noticeId}` }),
+      invalidatesTags: ['Notices'],
+    }),
+  }),
+});
+
+export const {
+  useCreateReservationMutation,
+  useDeleteReservationMutation,
+  useDismissNoticeMutation,
+  useGetMyReservationsQuery,
+  useGetNoticesQuery,
+  useUpdateReservationMutation,
+} = reservationsApi;

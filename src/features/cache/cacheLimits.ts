@@ -1,0 +1,23 @@
+import type { ListDetailEntries } from './cacheState';
+
+export const MAX_PERSISTED_LIST_COUNT = 20;
+
+// Android cannot read a stored value above 2 MB, and redux-persist encodes the JSON twice.
+export const MAX_PERSISTED_CHARACTER_COUNT = 1_200_000;
+
+/** Keeps the most recently fetched lists that fit within both limits. */
+export function limitListDetails(entries: ListDetailEntries): ListDetailEntries {
+  const recentEntries = Object.values(entries)
+    .sort((first, second) => second.fetchedAt - first.fetchedAt)
+    .slice(0, MAX_PERSISTED_LIST_COUNT);
+  const keptEntries: ListDetailEntries = {};
+  let characterCount = 0;
+  for (const entry of recentEntries) {
+    const entryLength = JSON.stringify(entry).length;
+    if (characterCount + entryLength <= MAX_PERSISTED_CHARACTER_COUNT) {
+      characterCount += entryLength;
+      keptEntries[entry.data.id] = entry;
+    }
+  }
+  return keptEntries;
+}

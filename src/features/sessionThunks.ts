@@ -1,0 +1,85 @@
+import { Image } from 'expo-image';
+import { authApi } from '../api/authApi';
+import { baseApi } from '../api/baseApi';
+import type { ApiError } from '../api/errors';
+import type { Schemas } from '../api/types';
+import type { AppThunk } from '../store/createStore';
+import { getQueryParameter } from '../utils/links';
+import { createPkcePair } from '../utils/pkce';
+import { sessionEnded, sessionStarted } from './sessionSlice';
+
+function startSession({ token, user, isNewUser }: Schemas['Session']): AppThunk {
+  return async (dispatch, _getState, { sessionToken }) => {
+    await sessionToken.writeToken(token);
+    dispatch(sessionStarted({ user, isNewUser }));
+  };
+}
+
+/** Removes everything of the current account from the device. */
+export function endSession(reason: 'signedOut' | 'expired'): AppThunk {
+  return async (dispatch, _getState, { device, sessionToken }) => {
+    const tokenRemoval = sessionToken.clearToken();
+    dispatch(sessionEnded(reason));
+    dispatch(baseApi.util.resetApiState());
+    await Promise.all([
+      tokenRemoval,
+      device.pushGateway.cancelAllNotifications(),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+  };
+}
+
+/** Loads the token at launch, and ends a session that has only its token or only its user. */
+export function restoreSession(): AppThunk {
+  return async (dispatch, getState, { sessionToken }) => {
+    const hasToken = (await sessionToken.loadToken()) !== null;
+    const hasUser = getState().session.user !== null;
+    if (hasToken !== hasUser) {
+      await dispatch(endSession('expired'));
+    }
+  };
+}
+
+export function signInWithCode(verification: Schemas['SignInCodeVerification']): AppThunk {
+  return async dispatch => {
+    const request = dispatch(
+      authApi.endpoints.verifySignInCode.initiate(verification, { track: false }),
+    );
+    await dispatch(startSession(await request.unwrap()));
+  };
+}
+
+/** Runs the OpenID Connect flow in the system browser. Resolves without a session when cancelled. */
+export function signInWithProvider(providerId: string): AppThunk {
+  return async (dispatch, _getState, { device, httpClient }) => {
+    const { codeChallenge, codeVerifier } = await createPkcePair();
+    const returnUrl = await device.authBrowser.openAuthSession(
+      httpClient.getUri({
+        url: `/auth/oauth/${providerId}/start`,
+        params: { codeChallenge, redirectUri: device.authBrowser.redirectUri },
+      }),
+    );
+    if (returnUrl === null || getQueryParameter(returnUrl, 'error') === 'oauth_cancelled') {
+      return;
+    }
+    const code = getQueryParameter(returnUrl, 'code');
+    if (!code) {
+      return Promise.reject({ code: 'oauth_failed' } satisfies ApiError);
+    }
+    const request = dispatch(
+      authApi.endpoints.exchangeOAuthCode.initiate({ code, codeVerifier }, { track: false }),
+    );
+    await dispatch(startSession(await request.unwrap()));
+  };
+}
+
+/** Signs out on the device even when the server cannot be told. */
+export function signOut(): AppThunk {
+  return async (dispatch, getState) => {
+    if (!getState().deviceStatus.isOffline) {
+      await dispatch(authApi.endpoints.deleteSession.initiate());
+    }
+    await dispatch(endSession('signedOut'));
+  };
+}
