@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListSummary, Schemas } from '../../api/types';
+import { ItemThumbnail } from '../../components/ItemImage';
+import { Row } from '../../components/Row';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface GiftRowProps {
+  list: Pick<ListSummary, 'id' | 'occasion'>;
+  item: Schemas['ReservedItem'];
+  qty: number;
+  trailing?: ReactNode;
+}
+
+export function GiftRow({ list, item, qty, trailing }: GiftRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPrice } = useFormatters();
+  const details = [
+    item.priceAmount && formatPrice(item.priceAmount, item.currency),
+    qty > 1 && `× ${qty}`,
+    item.isArchived && t('item.noLongerNeeded'),
+  ];
+  return (
+    <Row
+      leading={<ItemThumbnail url={item.thumbnailUrl} occasion={list.occasion} />}
+      title={item.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={trailing}
+      onPress={() => navigation.navigate('ItemDetail', { listId: list.id, itemId: item.id })}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { useCreateReservationMutation } from '../../api/reservationsApi';
+import type { Item } from '../../api/types';
+import { useClientId } from '../../hooks/useClientId';
+import { AccessibilityInfo } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+/** Returns a function that reserves `qty` of `item`, and rejects when the server refuses. */
+export function useReserve(item: Item) {
+  const { t } = useTranslation();
+  const [createReservation] = useCreateReservationMutation();
+  const runWithClientId = useClientId();
+  return async function reserve(qty: number) {
+    await runWithClientId(id =>
+      createReservation({ listId: item.listId, itemId: item.id, data: { id, qty } }).unwrap(),
+    );
+    AccessibilityInfo.announceForAccessibility(
+      t('item.reservedAnnouncement', { title: item.title }),
+    );
+  };
+}

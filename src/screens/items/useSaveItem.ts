@@ -1,0 +1,45 @@
+import { useCreateItemMutation, useUpdateItemMutation } from '../../api/itemsApi';
+import type { Item, ListSummary } from '../../api/types';
+import { useClientId } from '../../hooks/useClientId';
+import { getChangedFields } from '../../utils/changedFields';
+import { getItemFields, type ItemFields } from './itemFields';
+
+export function useSaveItem() {
+  const [createItem] = useCreateItemMutation();
+  const [updateItem] = useUpdateItemMutation();
+  const runWithClientId = useClientId();
+
+  async function saveChanges(previousItem: Item, fields: ItemFields) {
+    const data = getChangedFields(getItemFields(previousItem), fields);
+    if (Object.keys(data).length > 0) {
+      await updateItem({ listId: previousItem.listId, itemId: previousItem.id, data }).unwrap();
+    }
+  }
+
+  function saveNewItem(
+    list: Pick<ListSummary, 'id' | 'role'>,
+    fields: ItemFields,
+    isReservedByMe: boolean,
+  ) {
+    const isHost = list.role !== 'guest';
+    return runWithClientId(async (id, isRetry) => {
+      const data = {
+        ...fields,
+        id,
+        sourceUrl: fields.sourceUrl ?? undefined,
+        imageUrl: fields.imageUrl ?? undefined,
+        priceAmount: fields.priceAmount ?? undefined,
+        currency: fields.currency ?? undefined,
+        isTopWish: isHost ? fields.isTopWish : undefined,
+        isReservedByMe: isHost ? undefined : isReservedByMe,
+      };
+      const item = await createItem({ listId: list.id, data }).unwrap();
+      // An attempt that timed out may have been stored, without what the user has typed since.
+      if (isRetry && isHost) {
+        await saveChanges(item, fields);
+      }
+    }, list.id);
+  }
+
+  return { saveChanges, saveNewItem };
+}
