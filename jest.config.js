@@ -30,5 +30,11 @@ module.exports = {
         '/node_modules/@react-native/babel-preset/',
       ],
     },
+    {
+      displayName: 'contract',
+      roots: ['<rootDir>/test/contract'],
+      globalSetup: '<rootDir>/test/contract/globalSetup.ts',
+      globalTeardown: '<rootDir>/test/contract/globalTeardown.ts',
+    },
   ],
 };

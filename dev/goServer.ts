@@ -35,7 +35,7 @@ function isReady(httpAddress: string): Promise<boolean> {
 export async function startGoServer({ executablePath, environment, onOutput }: GoServerOptions) {
   const child = execa(executablePath, {
     cwd: resolvePath('server'),
-    env: environment,
+    env: { ...process.env, ...environment },
     all: true,
     buffer: false,
     reject: false,

@@ -1,3 +1,4 @@
+import type { PickedPhoto } from '../../src/device/types';
 import type { PreviewDevice } from './device';
 
 export interface PreviewConfig {
@@ -6,6 +7,11 @@ export interface PreviewConfig {
 }
 
 declare global {
+  // The DOM typings hide React Native's FormData, which also accepts a file descriptor.
+  interface FormData {
+    append(name: string, value: PickedPhoto['formPart']): void;
+  }
+
   interface Window {
     /** Set by `/config.js`, so that one bundle works with any server. */
     previewConfig: PreviewConfig;

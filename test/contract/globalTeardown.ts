@@ -1,0 +1,1 @@
+export { deleteRunDirectory as default } from '../support/runDirectory';
