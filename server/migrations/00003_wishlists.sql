@@ -14,7 +14,7 @@ CREATE TABLE wish_lists (
     time_zone text NOT NULL,
     reveal_at timestamptz,
     share_token text NOT NULL UNIQUE CHECK (char_length(share_token) = 21),
-    -- The key of the item cache. It is random rather than a counter, so that no value repeats after
+    -- Validates the item cache. It is random rather than a counter, so that no value repeats after
     -- a restore from backup or when a client reuses the id of a deleted list.
     items_version uuid NOT NULL DEFAULT gen_random_uuid(),
     created_at timestamptz NOT NULL,

@@ -27,7 +27,9 @@ type accessScenario struct {
 	// The reservation and the notice are those of fixture.guest.
 	reservationID, noticeID string
 	invitePath              string
-	secondCohost            *apptest.Client
+	// ownListID is another list of the caller.
+	ownListID    string
+	secondCohost *apptest.Client
 }
 
 type accessRow struct {
@@ -97,7 +99,7 @@ var accessTable = map[string]accessRow{
 		return s.caller.Post("/lists", buildListCreation(object{"sourceListId": s.list.ID}))
 	}},
 	"JoinList": {expectSignedIn(200), func(s accessScenario) *apptest.Response {
-		return s.caller.Get("/join/" + *s.getList(s.owner).ShareToken)
+		return s.caller.Get("/join/" + *s.list.ShareToken)
 	}},
 	"SetThanked": {expectHosts(204), func(s accessScenario) *apptest.Response {
 		return s.caller.Put(s.listPath+"/thanks", object{"reservationIds": []string{s.reservationID}, "isThanked": true})
@@ -109,11 +111,7 @@ var accessTable = map[string]accessRow{
 	"AcceptInvite":     {expectSignedIn(200), func(s accessScenario) *apptest.Response { return s.caller.Post(s.invitePath+"/accept", nil) }},
 	"RevokeInvite":     {expectHosts(204), func(s accessScenario) *apptest.Response { return s.caller.Delete(s.invitePath) }},
 	"CopyItem": {expectMembers(201), func(s accessScenario) *apptest.Response {
-		targetOwner := s.caller
-		if s.caller.Token == "" {
-			targetOwner = s.owner
-		}
-		return s.caller.Post(s.itemPath+"/copies", object{"listId": createList(targetOwner, nil).ID})
+		return s.caller.Post(s.itemPath+"/copies", object{"listId": s.ownListID})
 	}},
 	"UpdateReservation": {expectHolder(200), func(s accessScenario) *apptest.Response {
 		return s.caller.Patch("/reservations/"+s.reservationID, object{"isBought": true})
@@ -142,12 +140,14 @@ func newAccessScenario(t testing.TB, server *apptest.Server, role string) access
 		s.caller = s.guest
 	case "guest after a reset":
 		s.resetShareToken()
-		s.caller = s.guest
+		s.caller, s.list = s.guest, s.getList(s.owner)
 	case "non-member":
 		s.caller = s.SignIn("Nora" + generateNameSuffix())
 	case "signed out":
-		s.caller = s.NewClient()
+		s.caller, s.ownListID = s.NewClient(), uuid.NewString()
+		return s
 	}
+	s.ownListID = createList(s.caller, nil).ID
 	return s
 }
 

@@ -29,13 +29,13 @@ func TestDeleteMe_LeavesNothingOfUserInTablesOrImageDirectory(t *testing.T) {
 	own := newFixtureOn(t, f.Server, "zorro")
 	user := own.owner
 	user.Put("/me/push-token", object{"pushToken": "zorro-device"}).RequireStatus(http.StatusNoContent)
-	f.storeImage(user)
+	f.uploadImage(user)
 	// As an owner.
 	own.updateList(object{"name": "List of Oliviazorro"})
-	own.addItem(own.guest, object{"title": "For Oliviazorro", "imageUrl": f.storeImage(own.guest), "isReservedByMe": true})
+	own.addItem(own.guest, object{"title": "For Oliviazorro", "imageUrl": f.uploadImage(own.guest), "isReservedByMe": true})
 	// As a guest whose access has ended.
 	f.joinList(user)
-	f.addItem(user, object{"title": "From Oliviazorro", "imageUrl": f.storeImage(user), "isReservedByMe": true})
+	f.addItem(user, object{"title": "From Oliviazorro", "imageUrl": f.uploadImage(user), "isReservedByMe": true})
 	reserveItem(user, f.item, 1)
 	f.updateItem(object{"note": "Blue"})
 	f.resetShareToken()
@@ -54,7 +54,7 @@ func TestDeleteMe_LeavesNothingOfUserInTablesOrImageDirectory(t *testing.T) {
 	for _, needle := range needles {
 		assert.Empty(t, f.findTablesContaining(needle), needle)
 	}
-	assert.Empty(t, f.listImageFiles())
+	assert.Zero(t, f.CountImageFiles())
 }
 
 func TestDeleteMe_KeepsReservationsWithoutName(t *testing.T) {

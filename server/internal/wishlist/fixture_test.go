@@ -1,12 +1,9 @@
 package wishlist_test
 
 import (
-	"bytes"
-	"image"
-	"image/png"
+	"image/color"
 	"maps"
 	"net/http"
-	"os"
 	"sync"
 	"testing"
 	"time"
@@ -93,8 +90,8 @@ func (f *fixture) revealList() api.ListDetail {
 	return apptest.Decode[api.ListDetail](f.owner.Post(f.listPath+"/reveal", nil), http.StatusOK)
 }
 
-func (f *fixture) resetShareToken() api.ListDetail {
-	return apptest.Decode[api.ListDetail](f.owner.Post(f.listPath+"/share-token", nil), http.StatusOK)
+func (f *fixture) resetShareToken() {
+	f.owner.Post(f.listPath+"/share-token", nil).RequireStatus(http.StatusOK)
 }
 
 func (f *fixture) getList(client *apptest.Client) api.ListDetail {
@@ -111,19 +108,10 @@ func (f *fixture) getMemberPath(member *apptest.Client) string {
 	return f.listPath + "/members/" + member.User.ID
 }
 
-// storeImage stores a new image as an upload of uploader and returns its URL.
-func (f *fixture) storeImage(uploader *apptest.Client) string {
-	var encoded bytes.Buffer
-	require.NoError(f.t, png.Encode(&encoded, image.NewGray(image.Rect(0, 0, 8, 8))))
-	name, err := f.Services.Images.Save(f.t.Context(), uploader.User.ID, &encoded)
-	require.NoError(f.t, err)
-	return f.Services.Images.URL(name)
-}
-
-func (f *fixture) listImageFiles() []os.DirEntry {
-	entries, err := os.ReadDir(f.Config.ImageDirectory)
-	require.NoError(f.t, err)
-	return entries
+// uploadImage uploads a new image and returns its URL.
+func (f *fixture) uploadImage(uploader *apptest.Client) string {
+	response := uploader.PostImage(apptest.EncodePNG(f.t, 8, 8, color.White))
+	return apptest.Decode[api.Image](response, http.StatusCreated).ImageURL
 }
 
 func (f *fixture) executeSQL(statement string, arguments ...any) {

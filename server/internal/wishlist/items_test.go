@@ -14,7 +14,7 @@ import (
 
 func TestCreateItem_StoresFieldsAndAppends(t *testing.T) {
 	f := newFixture(t)
-	imageURL := f.storeImage(f.owner)
+	imageURL := f.uploadImage(f.owner)
 
 	item := f.addItem(f.owner, object{
 		"title": "Glasses", "note": "Green", "quantity": 6, "isTopWish": true, "imageUrl": imageURL,
@@ -93,11 +93,11 @@ func TestUpdateItem_LoweringQuantityKeepsReservations(t *testing.T) {
 
 func TestUpdateItem_DeletesRemovedImage(t *testing.T) {
 	f := newFixture(t)
-	f.updateItem(object{"imageUrl": f.storeImage(f.owner)})
+	f.updateItem(object{"imageUrl": f.uploadImage(f.owner)})
 
 	f.updateItem(object{"imageUrl": nil})
 
-	assert.Empty(t, f.listImageFiles())
+	assert.Zero(t, f.CountImageFiles())
 }
 
 func TestArchivedItem_IsVisibleOnlyToHostsAndGuestsWhoReservedIt(t *testing.T) {
@@ -132,12 +132,12 @@ func TestArchivedItem_CanBeReservedOnceRestored(t *testing.T) {
 
 func TestDeleteItem_ByHostDeletesReservationsAndImage(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.updateItem(object{"imageUrl": f.storeImage(f.owner)}), 1)
+	reserveItem(f.guest, f.updateItem(object{"imageUrl": f.uploadImage(f.owner)}), 1)
 
 	f.owner.Delete(f.itemPath).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, getMyReservations(f.guest))
-	assert.Empty(t, f.listImageFiles())
+	assert.Zero(t, f.CountImageFiles())
 }
 
 func TestDeleteItem_ByGuestDeletesOwnUnreservedItem(t *testing.T) {
@@ -195,7 +195,7 @@ func TestMoveItem_RejectsPredecessorOnAnotherList(t *testing.T) {
 func TestCopyItem_CopiesDetailsButNotReservationsOrTopWish(t *testing.T) {
 	f := newFixture(t)
 	expected := f.updateItem(object{
-		"imageUrl": f.storeImage(f.owner), "priceAmount": "12", "currency": "EUR", "sourceUrl": "shop.example/p",
+		"imageUrl": f.uploadImage(f.owner), "priceAmount": "12", "currency": "EUR", "sourceUrl": "shop.example/p",
 		"note": "Blue", "quantity": 2, "isTopWish": true,
 	})
 	reserveItem(f.guest, f.item, 1)
@@ -209,12 +209,12 @@ func TestCopyItem_CopiesDetailsButNotReservationsOrTopWish(t *testing.T) {
 
 func TestCopyItem_KeepsImageWhenOriginalIsDeleted(t *testing.T) {
 	f := newFixture(t)
-	f.updateItem(object{"imageUrl": f.storeImage(f.owner)})
+	f.updateItem(object{"imageUrl": f.uploadImage(f.owner)})
 	f.guest.Post(f.itemPath+"/copies", object{"listId": createList(f.guest, nil).ID}).RequireStatus(http.StatusCreated)
 
 	f.owner.Delete(f.itemPath).RequireStatus(http.StatusNoContent)
 
-	assert.NotEmpty(t, f.listImageFiles())
+	assert.Positive(t, f.CountImageFiles())
 }
 
 func TestCopyItem_RefusesTargetThatCallerDoesNotHost(t *testing.T) {

@@ -133,7 +133,7 @@ func TestGetLists_ReturnsFirstFourThumbnails(t *testing.T) {
 	f := newFixture(t)
 	var thumbnailURLs []string
 	for range 5 {
-		item := f.addItem(f.owner, object{"title": "Print", "imageUrl": f.storeImage(f.owner)})
+		item := f.addItem(f.owner, object{"title": "Print", "imageUrl": f.uploadImage(f.owner)})
 		thumbnailURLs = append(thumbnailURLs, *item.ThumbnailURL)
 	}
 
@@ -155,14 +155,14 @@ func TestDeleteList_DeletesEverythingLinkedToIt(t *testing.T) {
 	f := newFixture(t)
 	f.createInvite()
 	reserveItem(f.guest, f.item, 1)
-	f.updateItem(object{"title": "Kettle", "imageUrl": f.storeImage(f.owner)})
+	f.updateItem(object{"title": "Kettle", "imageUrl": f.uploadImage(f.owner)})
 
 	f.owner.Delete(f.listPath).RequireStatus(http.StatusNoContent)
 
 	for _, table := range []string{"wish_lists", "memberships", "cohost_invites", "items", "reservations", "notices", "reminders", "images"} {
 		assert.Zero(t, f.CountRows(table), table)
 	}
-	assert.Empty(t, f.listImageFiles())
+	assert.Zero(t, f.CountImageFiles())
 }
 
 func TestCreateList_WithIDOfDeletedListShowsNoneOfItsItems(t *testing.T) {

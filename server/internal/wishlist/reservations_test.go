@@ -107,7 +107,7 @@ func TestUpdateReservation_IsInvisibleToHostAfterReveal(t *testing.T) {
 
 func TestGetMyReservations_DescribesItemAndList(t *testing.T) {
 	f := newFixture(t)
-	item := f.updateItem(object{"imageUrl": f.storeImage(f.owner), "priceAmount": "12", "currency": "EUR", "sourceUrl": "shop.example/p"})
+	item := f.updateItem(object{"imageUrl": f.uploadImage(f.owner), "priceAmount": "12", "currency": "EUR", "sourceUrl": "shop.example/p"})
 	reservation := reserveItem(f.guest, item, 1)
 
 	assert.Equal(t, []api.MyReservation{{

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/maypok86/otter/v2"
+	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
 	"wishbow/server/internal/clock"
@@ -25,7 +26,8 @@ type Service struct {
 	now       clock.Func
 	logger    *slog.Logger
 	publicURL string
-	itemCache *otter.Cache[string, []itemTemplate]
+	itemCache *otter.Cache[string, cachedItems]
+	itemLoads singleflight.Group
 }
 
 // NewService returns a Service. publicURL, without a trailing slash, prefixes share and invite links.

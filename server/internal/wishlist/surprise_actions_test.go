@@ -126,7 +126,7 @@ var hostActions = []action{
 	}},
 	{name: "add item", weight: 4, send: func(s step) *apptest.Response {
 		return s.user.Post(s.listPath+"/items",
-			object{"id": s.generateItemID(), "title": s.drawText(), "quantity": s.drawQuantity(), "imageUrl": s.storeImage(s.user)})
+			object{"id": s.generateItemID(), "title": s.drawText(), "quantity": s.drawQuantity(), "imageUrl": s.uploadImage(s.user)})
 	}},
 	{name: "add item with a used id", weight: 1, send: func(s step) *apptest.Response {
 		return s.user.Post(s.listPath+"/items", object{"id": drawRecent(s.random, s.itemIDs), "title": s.drawText()})
