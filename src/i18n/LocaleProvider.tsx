@@ -1,4 +1,5 @@
 import { useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { getCountry } from 'react-native-localize';
 import { FormattersContext } from '../hooks/useFormatters';
 import { createFormatters } from '../utils/formatters';
@@ -14,5 +15,9 @@ export function LocaleProvider({ children }: PropsWithChildren) {
     i18n.changeLanguage(language);
   }, [language]);
 
-  return <FormattersContext value={formatters}>{children}</FormattersContext>;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <FormattersContext value={formatters}>{children}</FormattersContext>
+    </I18nextProvider>
+  );
 }
