@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useSheet } from '../components/SheetProvider';
 import { linkHandled } from '../features/pendingLinkSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { pushIfNotCurrent } from './stackActions';
 
 /** Opens the screen of the pending link. The screen clears the link when it closes. */
 export function PendingLinkNavigator() {
@@ -18,16 +19,16 @@ export function PendingLinkNavigator() {
     sheet.close();
     switch (link.kind) {
       case 'shareToken':
-        navigation.navigate('Join', { shareToken: link.value });
+        navigation.dispatch(pushIfNotCurrent('Join', { shareToken: link.value }));
         break;
       case 'inviteToken':
-        navigation.navigate('Invite', { token: link.value });
+        navigation.dispatch(pushIfNotCurrent('Invite', { token: link.value }));
         break;
       case 'sharedText':
-        navigation.navigate('AddItem', { sharedText: link.value });
+        navigation.dispatch(pushIfNotCurrent('AddItem', { sharedText: link.value }));
         break;
       case 'listId':
-        navigation.navigate('ListDetail', { listId: link.value });
+        navigation.dispatch(pushIfNotCurrent('ListDetail', { listId: link.value }));
         dispatch(linkHandled(link.value));
         break;
     }

@@ -34,15 +34,10 @@ const signedOutScreens = (
 
 const newUserScreens = <Stack.Screen name="DisplayName" component={DisplayNameScreen} />;
 
-// With `getId`, a second link opens a second screen instead of changing the one on top.
 const signedInScreens = (
   <>
     <Stack.Screen name="Home" component={HomeScreen} />
-    <Stack.Screen
-      name="ListDetail"
-      component={ListDetailScreen}
-      getId={({ params }) => params.listId}
-    />
+    <Stack.Screen name="ListDetail" component={ListDetailScreen} />
     <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
     <Stack.Screen name="ReorderItems" component={ReorderItemsScreen} />
     <Stack.Screen name="Givers" component={GiversScreen} />
@@ -52,15 +47,11 @@ const signedInScreens = (
     <Stack.Group screenOptions={formOptions}>
       <Stack.Screen name="NewList" component={NewListScreen} />
       <Stack.Screen name="EditList" component={EditListScreen} />
-      <Stack.Screen
-        name="AddItem"
-        component={AddItemScreen}
-        getId={({ params }) => params.sharedText ?? params.listId}
-      />
+      <Stack.Screen name="AddItem" component={AddItemScreen} />
       <Stack.Screen name="EditItem" component={EditItemScreen} />
       <Stack.Screen name="Scan" component={ScanScreen} />
-      <Stack.Screen name="Join" component={JoinScreen} getId={({ params }) => params.shareToken} />
-      <Stack.Screen name="Invite" component={InviteScreen} getId={({ params }) => params.token} />
+      <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
     </Stack.Group>
   </>
 );

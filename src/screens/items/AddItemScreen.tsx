@@ -12,6 +12,7 @@ import { showToast } from '../../components/system/ToastHost';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePendingLinkCleanup } from '../../hooks/usePendingLinkCleanup';
 import { useHostedLists, useList } from '../../hooks/useResources';
+import { replaceWithList } from '../../navigation/stackActions';
 import type { ScreenProps } from '../../navigation/types';
 import { ItemForm, type TargetList } from './ItemForm';
 import { TargetListRow } from './TargetListRow';
@@ -45,11 +46,7 @@ export function AddItemScreen({ navigation, route }: ScreenProps<'AddItem'>) {
   }, [sharedText]);
 
   function handleSaved({ id, name }: TargetList) {
-    if (id === route.params.listId) {
-      navigation.goBack();
-    } else {
-      navigation.popTo('ListDetail', { listId: id });
-    }
+    navigation.dispatch(replaceWithList(id));
     showToast('success', t('itemForm.added', { name }));
   }
 

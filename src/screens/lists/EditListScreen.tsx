@@ -29,17 +29,20 @@ function EditListForm({ list, onSaved }: { list: ListDetail; onSaved(): void }) 
       submitLabel={t('common.saveChanges')}
       onSave={fields => saveChanges(list.id, initialFields, fields)}
       onSaved={onSaved}
-    >
-      {list.role === 'owner' && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('list.delete.action')}
-          isDisabled={isOffline}
-          onPress={() => sheet.open(<DeleteListConfirmation list={list} />)}
-        />
-      )}
-    </ListForm>
+      renderExitAction={disableGuard =>
+        list.role === 'owner' && (
+          <Button
+            variant="danger"
+            icon="trash-can-outline"
+            label={t('list.delete.action')}
+            isDisabled={isOffline}
+            onPress={() =>
+              sheet.open(<DeleteListConfirmation list={list} onDeleted={disableGuard} />)
+            }
+          />
+        )
+      }
+    />
   );
 }
 

@@ -18,7 +18,13 @@ function useExitList(listId: string) {
   };
 }
 
-export function DeleteListConfirmation({ list }: { list: ListDetail }) {
+interface DeleteListConfirmationProps {
+  list: ListDetail;
+  /** Runs after the deletion, before the list's screens close. */
+  onDeleted?(): void;
+}
+
+export function DeleteListConfirmation({ list, onDeleted }: DeleteListConfirmationProps) {
   const { t } = useTranslation();
   const [deleteList] = useDeleteListMutation();
   const exitList = useExitList(list.id);
@@ -28,9 +34,11 @@ export function DeleteListConfirmation({ list }: { list: ListDetail }) {
       title={t('list.delete.title', { name: list.name })}
       message={t('list.delete.message')}
       confirmLabel={t('common.delete')}
-      onConfirm={() =>
-        deleteList({ listId: list.id }).unwrap().catch(ignoreNotFound).then(exitList)
-      }
+      onConfirm={async () => {
+        await deleteList({ listId: list.id }).unwrap().catch(ignoreNotFound);
+        onDeleted?.();
+        exitList();
+      }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
@@ -22,6 +22,8 @@ interface ListFormProps {
   /** Resolves to the list's id. */
   onSave(fields: ListFields): Promise<string>;
   onSaved(listId: string): void;
+  /** Renders an action that leaves the form. It calls `disableGuard` to leave without asking. */
+  renderExitAction?(disableGuard: () => void): ReactNode;
 }
 
 function RevealHint({ eventDate, isRevealed }: { eventDate: string | null; isRevealed: boolean }) {
@@ -93,6 +95,7 @@ export function ListForm({
       <ListFormFields control={control} />
       <RevealHint eventDate={eventDate} isRevealed={willBeRevealed} />
       {children}
+      {props.renderExitAction?.(disableGuard)}
     </FormLayout>
   );
 }

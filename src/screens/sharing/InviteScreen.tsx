@@ -11,6 +11,7 @@ import { RowsSkeleton } from '../../components/Skeleton';
 import { StatusView } from '../../components/StatusView';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePendingLinkCleanup } from '../../hooks/usePendingLinkCleanup';
+import { replaceWithList } from '../../navigation/stackActions';
 import type { ScreenProps } from '../../navigation/types';
 import { getInvalidLinkCode, InvalidLinkView } from './InvalidLinkView';
 
@@ -26,7 +27,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
 
   useEffect(() => {
     if (acceptance.data) {
-      navigation.popTo('ListDetail', { listId: acceptance.data.id });
+      navigation.dispatch(replaceWithList(acceptance.data.id));
     }
   }, [acceptance.data, navigation]);
 
@@ -46,7 +47,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
         >
           <Button
             label={t('invite.openList')}
-            onPress={() => navigation.popTo('ListDetail', { listId: invite.listId })}
+            onPress={() => navigation.dispatch(replaceWithList(invite.listId))}
           />
         </StatusView>
       );
