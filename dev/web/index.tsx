@@ -4,6 +4,7 @@ import 'expo';
 import { createRoot } from 'react-dom/client';
 import { createPreviewDevice } from './device';
 import { emitLaunchContent } from './device/launchContent';
+import { simulateFontScale } from './fontScale';
 import { DesktopPage } from './frame/DesktopPage';
 import './globals';
 import { PhoneApp } from './PhoneApp';
@@ -22,6 +23,10 @@ function createDesktopPage() {
 
 function createPhoneApp() {
   const { serverUrl } = window.previewConfig;
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  if (fontScale) {
+    simulateFontScale(Number(fontScale));
+  }
   window.previewDevice = createPreviewDevice();
   emitLaunchContent(window.previewDevice.incomingContent, serverUrl);
   observeCodeRequests(serverUrl);

@@ -46,10 +46,10 @@ export function SidePanel({ device, shopUrl }: { device?: PreviewDevice; shopUrl
       <ul>
         <li>
           <a href={shopUrl} target="_blank" rel="noreferrer">
-            Browse the products
+            Open the shop
           </a>
           <button onClick={() => device?.incomingContent.shareText(productText)}>
-            Share one to the app
+            Share a product
           </button>
         </li>
       </ul>
