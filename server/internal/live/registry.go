@@ -35,8 +35,8 @@ func (r *registry) add(s *socket) (excess []*socket, err error) {
 	}
 	r.openCount.Add(1)
 	r.byUser[s.userID] = append(r.byUser[s.userID], s)
-	sessionSockets := append(r.bySession[s.sessionID], s)
-	r.bySession[s.sessionID] = sessionSockets
+	r.bySession[s.sessionID] = append(r.bySession[s.sessionID], s)
+	sessionSockets := r.bySession[s.sessionID]
 	return slices.Clone(sessionSockets[:max(0, len(sessionSockets)-maxSocketsPerSession)]), nil
 }
 

@@ -210,3 +210,17 @@ func TestSendDue_TwoInstancesSendEachReminderOnce(t *testing.T) {
 	assert.Len(t, sentIDs, hostCount*listsPerHost)
 	assert.Len(t, recorder.GetMessages(), hostCount*listsPerHost)
 }
+
+func TestScheduler_SendsOverdueReminderAtStartup(t *testing.T) {
+	t.Parallel()
+	f, recorder := newRecordingFixture(t)
+	f.server.Clock.Set(d14At.AddDate(0, 0, 1))
+	ctx, stopServer := context.WithCancel(t.Context())
+	var serving sync.WaitGroup
+	defer serving.Wait()
+	defer stopServer()
+
+	serving.Go(func() { assert.NoError(t, f.server.ListenAndServe(ctx, "127.0.0.1:0")) })
+
+	assert.Eventually(t, func() bool { return len(recorder.GetMessages()) == 1 }, longTimeout, 10*time.Millisecond)
+}
