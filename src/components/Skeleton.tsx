@@ -13,7 +13,7 @@ import { Card } from './Card';
 const PULSE_DURATION_MS = 900;
 
 /** The pulsing container of a screen's placeholder shapes. */
-export function Skeleton({ children }: PropsWithChildren) {
+export function Skeleton({ isInSheet, children }: PropsWithChildren<{ isInSheet?: boolean }>) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -21,8 +21,15 @@ export function Skeleton({ children }: PropsWithChildren) {
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.clip}>
-      <Animated.View style={[styles.skeleton, pulseStyle]}>{children}</Animated.View>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={!isInSheet && styles.clip}
+    >
+      <Animated.View style={[styles.skeleton, !isInSheet && styles.screenPadding, pulseStyle]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }
@@ -57,7 +64,8 @@ export function RowsSkeleton() {
 
 const styles = StyleSheet.create({
   clip: { flex: 1, overflow: 'hidden' },
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  skeleton: { gap: spacing.md },
+  screenPadding: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   block: { borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

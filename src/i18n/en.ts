@@ -224,6 +224,7 @@ export const en = {
   item: {
     topWish: 'Top wish',
     taken: 'Taken',
+    quantity: 'Quantity: {{qty}}',
     remaining: '{{remaining}} of {{quantity}} left',
     archived: 'Archived',
     noLongerNeeded: 'No longer needed',

@@ -6,6 +6,11 @@ const DATE_FORMATS = {
   field: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Leaves only the spaces after a comma and before the year as line break opportunities. */
+function joinDayAndMonth(dateText: string): string {
+  return dateText.replace(/(?<!,) (?!\d{4})/g, '\u00A0');
+}
+
 /** Creates the date and price formatters of one BCP 47 locale. */
 export function createFormatters(locale: string) {
   const numberFormat = new Intl.NumberFormat(locale, {
@@ -42,7 +47,7 @@ export function createFormatters(locale: string) {
     formatDate(isoDate: string, style: keyof typeof DATE_FORMATS = 'short'): string {
       const date = DateTime.fromISO(isoDate, { zone: 'utc', locale });
       const year = date.year === DateTime.now().year ? undefined : 'numeric';
-      return date.toLocaleString({ year, ...DATE_FORMATS[style] });
+      return joinDayAndMonth(date.toLocaleString({ year, ...DATE_FORMATS[style] }));
     },
 
     /** Formats an instant as a time when it is today, and as a date otherwise. */

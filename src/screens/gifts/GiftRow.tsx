@@ -17,11 +17,9 @@ export function GiftRow({ list, item, qty, trailing }: GiftRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
-  const details = [
-    item.priceAmount && formatPrice(item.priceAmount, item.currency),
-    qty > 1 && `× ${qty}`,
-    item.isArchived && t('item.noLongerNeeded'),
-  ];
+  const price = item.priceAmount && formatPrice(item.priceAmount, item.currency);
+  const quantityText = price ? `${qty} × ${price}` : t('item.quantity', { qty });
+  const details = [qty > 1 ? quantityText : price, item.isArchived && t('item.noLongerNeeded')];
   return (
     <Row
       leading={<ItemThumbnail url={item.thumbnailUrl} occasion={list.occasion} />}

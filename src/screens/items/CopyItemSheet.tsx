@@ -8,6 +8,7 @@ import { RequestError } from '../../components/Hint';
 import { ListOptions } from '../../components/ListOptions';
 import { useSheet } from '../../components/SheetProvider';
 import { SheetTitle } from '../../components/SheetTitle';
+import { Skeleton, SkeletonRow } from '../../components/Skeleton';
 import { showToast } from '../../components/system/ToastHost';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClientId } from '../../hooks/useClientId';
@@ -40,6 +41,12 @@ export function CopyItemSheet({ item }: { item: Item }) {
     <>
       <SheetTitle title={t('item.copy.title')} />
       <RequestError error={copy.error ?? (targetLists ? undefined : hostedLists.error)} />
+      {!targetLists && !hostedLists.error && (
+        <Skeleton isInSheet>
+          <SkeletonRow />
+          <SkeletonRow />
+        </Skeleton>
+      )}
       {targetLists?.length === 0 && (
         <>
           <AppText color="textSecondary" align="center">

@@ -43,7 +43,9 @@ export function HostItemDetail(props: LoadedItem) {
                 key={id}
                 leading={<Avatar name={name ?? '?'} />}
                 title={name ?? t('givers.anonymous')}
-                subtitle={item.quantity > 1 ? `× ${sumQty(gifts)}` : undefined}
+                subtitle={
+                  item.quantity > 1 ? t('item.quantity', { qty: sumQty(gifts) }) : undefined
+                }
               />
             ))}
           </RowGroup>

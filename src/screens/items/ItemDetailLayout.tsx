@@ -1,22 +1,23 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Footer } from '../../components/Footer';
 import { Header } from '../../components/Header';
 import { RequestError } from '../../components/Hint';
-import { IconButton } from '../../components/IconButton';
 import { ItemImage } from '../../components/ItemImage';
 import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/SheetProvider';
-import { radius, spacing } from '../../theme';
+import { radius, spacing, useColors } from '../../theme';
 import { openUrl } from '../../utils/openUrl';
 import { ItemFacts } from './ItemFacts';
 import { ItemMenu } from './ItemMenu';
 import type { LoadedItem } from './WithItem';
 
-const IMAGE_HEIGHT_FRACTION = 0.33;
+const IMAGE_HEIGHT_FRACTION = 0.34;
+const SCROLL_THROTTLE_MS = 50;
 
 interface ItemDetailLayoutProps extends LoadedItem {
   primaryAction: ReactNode;
@@ -34,25 +35,46 @@ export function ItemDetailLayout({
 }: PropsWithChildren<ItemDetailLayoutProps>) {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const colors = useColors();
+  const isFocused = useIsFocused();
+  const [isImageVisible, setIsImageVisible] = useState(true);
   const { height } = useWindowDimensions();
   const { sourceUrl } = item;
-  const menuButton = (
-    <IconButton
-      icon="dots-horizontal"
-      label={t('common.more')}
-      onPress={() => sheet.open(<ItemMenu list={list} item={item} />)}
+  const imageHeight = Math.round(height * IMAGE_HEIGHT_FRACTION);
+  const header = (
+    <Header
+      title={isImageVisible ? undefined : item.title}
+      isOverImage={isImageVisible}
+      onOpenMenu={() => sheet.open(<ItemMenu list={list} item={item} />)}
     />
   );
 
   return (
-    <Screen header={<Header trailing={menuButton} />} fetchedAt={fetchedAt}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <Screen
+      header={header}
+      headerColor={isImageVisible ? colors.imageBackground : undefined}
+      fetchedAt={fetchedAt}
+    >
+      {/* The image's background is light in both themes. */}
+      {isFocused && isImageVisible && <StatusBar barStyle="dark-content" />}
+      <ScrollView
+        tabIndex={0}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={event => setIsImageVisible(event.nativeEvent.contentOffset.y < imageHeight)}
+        contentContainerStyle={styles.content}
+      >
+        <View
+          style={[
+            styles.overscrollBackground,
+            { height, top: -height, backgroundColor: colors.imageBackground },
+          ]}
+        />
         <ItemImage
           url={item.imageUrl}
           fallbackUrl={item.thumbnailUrl}
           occasion={list.occasion}
           artSize={140}
-          style={[styles.image, { height: height * IMAGE_HEIGHT_FRACTION }]}
+          style={[styles.image, { height: imageHeight }]}
         />
         <View style={styles.details}>
           <ItemFacts item={item} isHost={list.role !== 'guest'} />
@@ -78,7 +100,13 @@ export function ItemDetailLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  image: { padding: spacing.lg, borderRadius: radius.sheet },
-  details: { gap: spacing.md },
+  content: { gap: spacing.lg, paddingBottom: spacing.xl },
+  overscrollBackground: { position: 'absolute', width: '100%' },
+  image: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

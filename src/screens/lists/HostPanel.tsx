@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ListDetail } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { PopOnChange } from '../../components/PopOnChange';
@@ -27,7 +28,7 @@ function ActionTile({ icon, label, onPress }: { icon: IconName; label: string; o
       aria-label={label}
       disabled={isOffline}
       onPress={onPress}
-      style={[styles.action, isOffline && styles.disabled]}
+      style={isOffline && styles.disabled}
     >
       <Card style={styles.actionCard}>
         <Icon name={icon} size={20} color={color} />
@@ -83,7 +84,7 @@ export function HostPanel({ list }: { list: ListDetail }) {
   const listId = list.id;
   return (
     <>
-      <View style={styles.actions}>
+      <ButtonRow>
         <ActionTile
           icon="qrcode"
           label={t('common.share')}
@@ -99,7 +100,7 @@ export function HostPanel({ list }: { list: ListDetail }) {
           label={t('common.edit')}
           onPress={() => navigation.navigate('EditList', { listId })}
         />
-      </View>
+      </ButtonRow>
       {list.message ? <ListMessage message={list.message} /> : null}
       <PopOnChange value={list.isRevealed}>
         <RevealStatus list={list} />
@@ -109,8 +110,6 @@ export function HostPanel({ list }: { list: ListDetail }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '30%' },
   actionCard: {
     alignItems: 'center',
     gap: 2,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { LoadState } from '../../components/LoadState';
 import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/SheetProvider';
@@ -37,16 +36,10 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
 
   const tint = colors.occasionTint[list.occasion];
   const isGuest = list.role === 'guest';
-  const menuButton = (
-    <IconButton
-      icon="dots-horizontal"
-      label={t('common.more')}
-      onPress={() => sheet.open(<ListMenu list={list} />)}
-    />
-  );
+  const openMenu = () => sheet.open(<ListMenu list={list} />);
   return (
     <Screen
-      header={<Header title={isScrolled ? list.name : undefined} trailing={menuButton} />}
+      header={<Header title={isScrolled ? list.name : undefined} onOpenMenu={openMenu} />}
       headerColor={tint}
       fetchedAt={resource.fetchedAt}
     >

@@ -49,7 +49,7 @@ export function ShareSheet({ listId }: { listId: string }) {
       {reset.isSuccess && (
         <Hint icon="check-circle" color="success" text={t('share.reset.done')} isAlert />
       )}
-      <ButtonRow>
+      <ButtonRow isProportional>
         <ShareTextButton text={t('share.text', { name: list.name, url })} />
         <Button
           variant="secondary"
