@@ -9,6 +9,14 @@ import {
   resolveRunPath,
 } from '../../support/runDirectory';
 
+function buildPreviewBundle(outputPath: string) {
+  const options = '--config dev/web/metro.config.js --platform web --dev false --minify'.split(' ');
+  return execa('metro', ['build', 'dev/web/index.tsx', ...options, '--out', outputPath], {
+    cwd: resolvePath(),
+    preferLocal: true,
+  });
+}
+
 /** Builds the server and the preview bundle once for all workers. */
 export default async function buildStack() {
   await createRunDirectory();
@@ -16,10 +24,7 @@ export default async function buildStack() {
   await mkdir(resolveRunPath('secrets'));
   await Promise.all([
     buildGoServer(getServerExecutablePath()),
-    execa('tsx', ['dev/web/buildBundle.ts', resolveRunPath('preview.js')], {
-      cwd: resolvePath(),
-      preferLocal: true,
-    }),
+    buildPreviewBundle(resolveRunPath('preview.js')),
   ]);
   return deleteRunDirectory;
 }
