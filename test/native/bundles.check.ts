@@ -14,6 +14,10 @@ const HERMESC_PATH = resolvePath(
   `node_modules/hermes-compiler/hermesc/${HERMES_BINARY_DIRECTORY}/hermesc`,
 );
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 describe.each(['android', 'ios'])('%s release bundle', platform => {
   let outputDirectory: string;
   let bundlePath: string;
@@ -39,9 +43,9 @@ describe.each(['android', 'ios'])('%s release bundle', platform => {
       ],
       { NODE_ENV: 'production' },
     );
-    sourcePaths = readJson<{ sources: string[] }>(sourceMapPath).sources.map(source =>
-      path.relative(ROOT_DIRECTORY, resolvePath(source)),
-    );
+    sourcePaths = readJson<IndexSourceMap>(sourceMapPath)
+      .sections.flatMap(section => section.map.sources)
+      .map(source => path.relative(ROOT_DIRECTORY, resolvePath(source)));
   });
 
   afterAll(() => rmSync(outputDirectory, { recursive: true }));
