@@ -21,9 +21,13 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
       testMatch: ['**/*.test.{js,ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/contract/', '<rootDir>/test/e2e/'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/libraries.ts'],
-      // The React Native build of axios needs XMLHttpRequest, which Node lacks.
-      moduleNameMapper: { '^axios$': require.resolve('axios') },
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/test/setup/libraries.ts',
+      ],
+      // Their Node builds: the React Native build of axios needs XMLHttpRequest, and yaml's is ESM.
+      moduleNameMapper: { '^axios$': require.resolve('axios'), '^yaml$': require.resolve('yaml') },
       transformIgnorePatterns: [
         `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
         '/node_modules/react-native-reanimated/plugin/',

@@ -13,3 +13,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The automatic mock of expo-crypto returns no values.
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID, webcrypto } = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues: (array: Uint8Array) => webcrypto.getRandomValues(array),
+    digestStringAsync: async (algorithm: string, text: string, options?: { encoding: string }) =>
+      createHash(algorithm)
+        .update(text)
+        .digest(options?.encoding ?? 'hex'),
+  };
+});
+
+// Node 20 has no global WebSocket.
+Object.assign(globalThis, { WebSocket: require('ws').WebSocket });
