@@ -6,16 +6,14 @@ function parseCalendarDate(isoDate: string) {
   return DateTime.fromISO(isoDate, { zone: 'utc' });
 }
 
-function toCalendarDate(dateTime: DateTime): string {
-  return dateTime.toISODate() ?? '';
-}
-
+/** Uses the device's zone when its time zone database lacks `timeZone`. */
 export function getToday(timeZone: string): string {
-  return toCalendarDate(DateTime.now().setZone(timeZone));
+  const now = DateTime.now();
+  return now.setZone(timeZone).toISODate() ?? now.toISODate();
 }
 
 export function getNextDay(isoDate: string): string {
-  return toCalendarDate(parseCalendarDate(isoDate).plus({ days: 1 }));
+  return parseCalendarDate(isoDate).plus({ days: 1 }).toISODate() ?? '';
 }
 
 /** Counts calendar days from today in `timeZone`. The result is negative for a past date. */

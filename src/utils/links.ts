@@ -1,9 +1,10 @@
+import { APP_SCHEME } from '../config';
 import type { PendingLink } from '../features/pendingLinkSlice';
 
 // These functions use patterns because React Native's URL class differs from the standard one.
 
-const APP_SCHEME_PREFIX = 'wishbow:/';
-const TOKEN_LINK_PATTERN = /(wishbow:\/|[\w.:-]+)\/([li])\/([\w-]{1,21})/gi;
+const APP_SCHEME_PREFIX = `${APP_SCHEME}:/`;
+const TOKEN_LINK_PATTERN = /([\w.:-]{1,260}\/?)\/([li])\/([\w-]{1,21})/gi;
 
 export function stripScheme(url: string): string {
   return url.replace(/^https?:\/\/(www\.)?/i, '');

@@ -14,13 +14,15 @@ const CURRENCY_BY_SYMBOL: Record<string, string> = {
   kč: 'CZK',
   'fr.': 'CHF',
 };
-const CURRENCY_PATTERN = /euro|[a-z]{3}|zł|kč|fr\.|kr\.?|[€£$¥]/i;
+const CURRENCY_MARKER = `euro|${CURRENCIES.join('|')}|zł|kč|fr\\.|kr\\.?|[€£$¥]`;
+// A currency before or after the number. Any other text makes the price invalid.
+const CURRENCY_PATTERN = new RegExp(`^(?:${CURRENCY_MARKER})|(?:${CURRENCY_MARKER})$`, 'i');
 // An integer part, bare or in groups of three, then an optional fraction.
 const NUMBER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d*))?$/;
 
 /** Returns the currency that `text` names, or `selectedCurrency` when it names none. */
 export function findCurrency(text: string, selectedCurrency: string): string {
-  const marker = CURRENCY_PATTERN.exec(text)?.[0] ?? '';
+  const marker = CURRENCY_PATTERN.exec(text.trim())?.[0] ?? '';
   const isOtherDollar = marker === '$' && ['AUD', 'CAD', 'NZD'].includes(selectedCurrency);
   const code = CURRENCY_BY_SYMBOL[marker.toLowerCase()] ?? marker.toUpperCase();
   return CURRENCIES.includes(code) && !isOtherDollar ? code : selectedCurrency;
@@ -32,6 +34,7 @@ export function parsePrice(text: string, groupSeparator: string): PriceParseResu
     return { amount: null };
   }
   const number = text
+    .trim()
     .replace(CURRENCY_PATTERN, '')
     .trim()
     .replace(/[.,][-–—]+$/, '');
