@@ -1,6 +1,7 @@
 package dom
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"io"
@@ -42,7 +43,7 @@ func Parse(source io.Reader) (*Node, error) {
 	for tokenizer.Err() == nil && len(builder.nodes) < maxNodeCount {
 		switch tokenType := tokenizer.Next(); tokenType {
 		case html.TextToken:
-			builder.addText(string(tokenizer.Text()))
+			builder.addText(tokenizer)
 		case html.StartTagToken, html.SelfClosingTagToken:
 			token := tokenizer.Token()
 			builder.addElement(token)
@@ -71,9 +72,16 @@ func (b *treeBuilder) addNode(node *Node) {
 	b.nodes = append(b.nodes, node)
 }
 
-func (b *treeBuilder) addText(text string) {
-	if b.getCurrentElement().Tag != "style" {
-		b.addNode(&Node{Data: text})
+// addText avoids decoding what makes up most of a page's text: styles, scripts and indentation.
+func (b *treeBuilder) addText(tokenizer *html.Tokenizer) {
+	switch tag := b.getCurrentElement().Tag; {
+	case tag == "style":
+	case tag == "script":
+		b.addNode(&Node{Data: string(tokenizer.Raw())})
+	case len(bytes.TrimSpace(tokenizer.Raw())) == 0:
+		b.addNode(&Node{Data: " "})
+	default:
+		b.addNode(&Node{Data: string(tokenizer.Text())})
 	}
 }
 

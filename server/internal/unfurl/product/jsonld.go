@@ -13,7 +13,7 @@ var (
 // readJSONLD reads the schema.org data in the page's JSON-LD scripts.
 func readJSONLD(page *page) evidence {
 	var entities []entity
-	for _, source := range page.listScripts("application/ld+json") {
+	for _, source := range page.listJSONScripts("application/ld+json") {
 		value, err := decodeJSON(source)
 		if err != nil {
 			value, err = decodeJSON(repairJSON(source))

@@ -56,7 +56,8 @@ var (
 	netAfterPattern       = regexp.MustCompile(`^[ (*]*` + netWords + wordEnd)
 	unitAfterPattern      = regexp.MustCompile(`^[ (*]*(?:/|(?:per|pro|par|por|je|a|im|al) )\s*(?:\d+ ?)?(?:` + unitWords + `|` + periodWords + `)` + wordEnd)
 	unrelatedAfterPattern = regexp.MustCompile(`^ ?(?:de |di )?(?:` + costWords + `|` + savingWords + `|monthly|monatlich|mtl|or more|with code|with card|for members|mit code|bestellwert|d'achat)` + wordEnd)
-	freeAfterPattern      = regexp.MustCompile(`free|frei|gratis|gratuit|offert|incl|inkl|calculated`)
+	// separateNotePattern tells "€20 shipping included" and "€20 save 10%" from "€5 shipping".
+	separateNotePattern = regexp.MustCompile(`free|frei|gratis|gratuit|offert|incl|inkl|calculated|%`)
 )
 
 // labels is the text around one price, up to the neighbouring prices in its line.
@@ -79,12 +80,19 @@ func (l labels) classify() priceKind {
 		return kindNet
 	case formerBeforePattern.MatchString(before):
 		return kindFormer
-	case unitAfterPattern.MatchString(after), unitBeforePattern.MatchString(before),
-		l.isLast && unrelatedAfterPattern.MatchString(after) && !freeAfterPattern.MatchString(after) && !strings.Contains(after, "%"),
+	case isUnitPrice(before, after),
+		l.isLast && unrelatedAfterPattern.MatchString(after) && !separateNotePattern.MatchString(after),
 		unrelatedBeforePattern.MatchString(before) && !isDiscountBadge(before):
 		return kindUnrelated
 	}
 	return kindCurrent
+}
+
+// isUnitPrice matches "€2 / kg", "1 kg = €2" and "(€2 / piece)". Without the parentheses, a price
+// per piece is the price to pay.
+func isUnitPrice(before, after string) bool {
+	return unitAfterPattern.MatchString(after) || unitBeforePattern.MatchString(before) ||
+		strings.HasSuffix(before, "(") && strings.HasPrefix(strings.TrimLeft(after, " *"), "/")
 }
 
 // isSaleLabel reports whether the text before the price is empty or only announces a sale.

@@ -8,6 +8,8 @@ import (
 	"wishbow/server/internal/unfurl/dom"
 )
 
+const maxJSONBytes = 2 << 20
+
 // page indexes the elements that the sources read.
 type page struct {
 	root *dom.Node
@@ -83,6 +85,19 @@ func (p *page) getAttribute(tag, name string) string {
 		return element.Attribute(name)
 	}
 	return ""
+}
+
+// listJSONScripts is listScripts up to maxJSONBytes in all, because decoded JSON is many times its size.
+func (p *page) listJSONScripts(mediaType string) []string {
+	var sources []string
+	remainingBytes := maxJSONBytes
+	for _, source := range p.listScripts(mediaType) {
+		if len(source) <= remainingBytes {
+			sources = append(sources, source)
+			remainingBytes -= len(source)
+		}
+	}
+	return sources
 }
 
 // listScripts returns the content of the scripts whose type starts with mediaType.

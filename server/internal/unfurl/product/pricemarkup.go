@@ -11,6 +11,9 @@ import (
 // maxWrapperSize is the size, in nodes, up to which an ancestor describes the price in it.
 const maxWrapperSize = 40
 
+// maxVATFactor is above the highest rate of VAT.
+const maxVATFactor = 1.3
+
 // The patterns apply to the result of getRoleNames.
 var (
 	priceRolePattern  = regexp.MustCompile(`price|preis|prix|precio|prezzo|preco|prijs|pris|cena|money|amount`)
@@ -21,6 +24,30 @@ var (
 	unrelatedRolePattern = regexp.MustCompile(`shipping|delivery|versand|instal+ment|financ|klarna|afterpay|monthly|` +
 		`saving|(?:^|[^a-z])saved?(?:$|[^a-z])|discount[-_]*amount|per[-_]?unit|price[-_]*per|grundpreis|coupon|add-?ons?\b`)
 )
+
+// refineKinds adds what the markup and the other prices say to the kinds that the labels gave.
+func refineKinds(prices []visiblePrice, heading *dom.Node) {
+	hasFormerRole := make([]bool, len(prices))
+	for index := range prices {
+		hasFormerRole[index] = classifyByMarkup(&prices[index], prices, heading)
+	}
+	// A net price without a gross one is the price to pay, as in the United States.
+	for index, shown := range prices {
+		if shown.kind == kindNet && !slices.ContainsFunc(prices, shown.isNetPriceOf) {
+			prices[index].kind = kindCurrent
+		}
+	}
+	// Templates also use classes such as "regular-price" for the only price of a product.
+	for index, shown := range prices {
+		if _, isReduced := findReducedPrice(shown, prices); isReduced && hasFormerRole[index] {
+			prices[index].kind = kindFormer
+		}
+	}
+}
+
+func (p visiblePrice) isNetPriceOf(other visiblePrice) bool {
+	return other.kind == kindCurrent && other.amount >= p.amount && float64(other.amount) <= float64(p.amount)*maxVATFactor
+}
 
 // classifyByMarkup refines target from the elements around it, and reports whether a class hints
 // at a former price. An element that also holds another amount says nothing about the kind.

@@ -98,7 +98,10 @@ func TestExtract_DecodesCharacterSet(t *testing.T) {
 }
 
 func FuzzExtract_ReturnsFieldsThatAnItemAccepts(f *testing.F) {
-	for _, cases := range [][]pageCase{titleCases, imageCases, metadataPriceCases, variantCases, visiblePriceCases, conflictCases, currencyCases, amazonCases} {
+	for _, cases := range [][]pageCase{
+		titleCases, imageCases, metadataPriceCases, variantCases, visiblePriceCases, conflictCases,
+		currencyCases, amazonCases, shopSystemCases,
+	} {
 		for _, testCase := range cases {
 			f.Add(testCase.html, strings.Contains(testCase.link, "amazon"))
 		}

@@ -19,7 +19,7 @@ func readScriptPrice(page *page, title string) price {
 		return price{}
 	}
 	var prices []price
-	for _, source := range page.listScripts("application/json") {
+	for _, source := range page.listJSONScripts("application/json") {
 		if value, err := decodeJSON(source); err == nil {
 			prices = appendNamedPrices(prices, value, name)
 		}

@@ -15,7 +15,8 @@ func readVariationForm(page *page) evidence {
 	if index < 0 || isInsideOtherContent(forms[index]) {
 		return evidence{}
 	}
-	value, err := decodeJSON(forms[index].Attribute("data-product_variations"))
+	source := forms[index].Attribute("data-product_variations")
+	value, err := decodeJSON(source[:min(len(source), maxJSONBytes)])
 	if err != nil {
 		return evidence{}
 	}

@@ -41,7 +41,7 @@ func listVisibleImageURLs(page *page, title string, heading *dom.Node) []string 
 		if examinedCount++; examinedCount > maxVisibleImageCount {
 			break
 		}
-		if score := scoreImage(image, title); score > 0 {
+		if score := scoreImage(image, heading, title); score > 0 {
 			candidates = append(candidates, candidate{getImageSource(image), score})
 		}
 	}
@@ -55,12 +55,12 @@ func listVisibleImageURLs(page *page, title string, heading *dom.Node) []string 
 }
 
 // scoreImage counts the signs of a product photo: a gallery around it, and the name as its text.
-func scoreImage(image *dom.Node, title string) int {
+func scoreImage(image, heading *dom.Node, title string) int {
 	score := 0
 	element := image
 	for depth := 0; depth <= galleryDepth && element != nil; depth, element = depth+1, element.Parent {
 		roles := getRoleNames(element)
-		if element.Tag != "body" && (strings.Contains(roles, "logo") || isOtherSection(element)) {
+		if !element.Contains(heading) && (strings.Contains(roles, "logo") || isOtherSection(element)) {
 			return 0
 		}
 		if containsAny(roles, galleryRoles...) {

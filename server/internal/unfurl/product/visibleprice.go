@@ -58,18 +58,7 @@ func readVisiblePrices(page *page, heading *dom.Node) []visiblePrice {
 	}
 
 	prices = removeProductCardPrices(prices, heading)
-	var formerCandidates []int
-	for index := range prices {
-		if classifyByMarkup(&prices[index], prices, heading) {
-			formerCandidates = append(formerCandidates, index)
-		}
-	}
-	// Templates also use classes such as "regular-price" for the only price of a product.
-	for _, index := range formerCandidates {
-		if _, isReduced := findReducedPrice(prices[index], prices); isReduced {
-			prices[index].kind = kindFormer
-		}
-	}
+	refineKinds(prices, heading)
 	return prices
 }
 
