@@ -3,9 +3,8 @@ import { readXml } from './repository';
 export const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 type Attributes = Record<string, string>;
-type XmlElement = ReturnType<typeof readXml>['documentElement'];
 
-function readAttributes(parent: XmlElement, tagName: string): Attributes[] {
+function readAttributes(parent: Element, tagName: string): Attributes[] {
   return Array.from(parent.getElementsByTagName(tagName), element =>
     Object.fromEntries(Array.from(element.attributes, ({ name, value }) => [name, value])),
   );
