@@ -12,7 +12,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also transforms the modules that load lazily.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'app',
@@ -20,11 +21,16 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
       testMatch: ['**/*.test.{js,ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/test/contract/', '<rootDir>/test/e2e/'],
+      testPathIgnorePatterns: [
+        '<rootDir>/test/contract/',
+        '<rootDir>/test/e2e/',
+        '<rootDir>/test/screenshots/',
+      ],
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '@shopify/flash-list/jestSetup',
         '<rootDir>/test/setup/libraries.ts',
+        '<rootDir>/test/setup/webSocket.ts',
       ],
       // Their Node builds: the React Native build of axios needs XMLHttpRequest, and yaml's is ESM.
       moduleNameMapper: { '^axios$': require.resolve('axios'), '^yaml$': require.resolve('yaml') },

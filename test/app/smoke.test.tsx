@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { arrangeSharedList } from '../support/scenarios';
-import { api, device, renderApp, restartApp, setOnline } from './harness';
+import { api, device, renderApp, restartApp, setOnline, waitUntilCached } from './harness';
 
 it('signs in with an e-mail code', async () => {
   const { host } = await arrangeSharedList(api);
@@ -35,7 +35,7 @@ it('shows an item that the host adds while the list is open', async () => {
 it('shows the cached lists after a restart without a connection', async () => {
   const { guest } = await arrangeSharedList(api);
   await renderApp(guest);
-  await screen.findByText('Birthday 40');
+  await waitUntilCached('Birthday 40');
 
   await setOnline(false);
   await restartApp();

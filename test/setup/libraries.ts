@@ -8,7 +8,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-localize', () => ({
+  ...require('react-native-localize/mock/jest'),
+  // The library's mock returns "en-US", which is not among the tags that the app offers.
+  findBestLanguageTag: jest.fn(() => ({ languageTag: 'en', isRTL: false })),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -28,5 +32,11 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-// Node 20 has no global WebSocket.
-Object.assign(globalThis, { WebSocket: require('ws').WebSocket });
+// Node 20 has no global WebSocket. Unlike the standard one, `ws` throws errors that have no listener.
+class StandardWebSocket extends require('ws').WebSocket {
+  constructor(url: string, protocols?: string[]) {
+    super(url, protocols);
+    this.on('error', () => {});
+  }
+}
+Object.assign(globalThis, { WebSocket: StandardWebSocket });

@@ -4,13 +4,14 @@ import NetInfo, {
   type NetInfoChangeHandler,
   type NetInfoState,
 } from '@react-native-community/netinfo';
-import { act, cleanup, configure, render, screen } from '@testing-library/react-native';
+import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
 import type { ApiUser } from '../../../dev/ApiUser';
 import { App } from '../../../src/App';
 import { startMemoryServer, type MemoryServer } from '../../memoryServer';
 import { buildPersistedSession } from '../../support/persistedSession';
 import { TestApi } from '../../support/TestApi';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { trackTimeouts } from './timeouts';
 
 export let server: MemoryServer;
 export let api: TestApi;
@@ -18,7 +19,7 @@ export let device: FakeDevice;
 
 const networkListeners = new Set<NetInfoChangeHandler>();
 let networkState: NetInfoState;
-let setTimeoutSpy: jest.SpyInstance;
+let clearTimeouts: () => void;
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -31,7 +32,7 @@ jest.mocked(NetInfo.addEventListener).mockImplementation(listener => {
 beforeEach(async () => {
   // Responses arrive over real sockets at any time, so React cannot require `act` around them.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  clearTimeouts = trackTimeouts();
   await AsyncStorage.clear();
   server = await startMemoryServer();
   api = new TestApi(server.url);
@@ -43,8 +44,7 @@ afterEach(async () => {
   await cleanup();
   await server.stop();
   // The timers of the query cache and of toasts would keep the process alive.
-  setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value));
-  setTimeoutSpy.mockRestore();
+  clearTimeouts();
 });
 
 /** Launches the app, signed in as `user` if given. Find the first element with `findBy…`. */
@@ -55,6 +55,11 @@ export async function renderApp(user?: ApiUser) {
     await device.tokenStore.writeToken(user.session.token);
   }
   await render(<App device={device} serverUrl={server.url} />);
+}
+
+/** The app persists its cache shortly after it renders. Call this before `restartApp`. */
+export function waitUntilCached(text: string) {
+  return waitFor(async () => expect(await AsyncStorage.getItem('persist:cache')).toContain(text));
 }
 
 /** Closes the app and launches it again with what it has stored. */
