@@ -31,12 +31,3 @@ jest.mock('expo-crypto', () => {
         .digest(options?.encoding ?? 'hex'),
   };
 });
-
-// Node 20 has no global WebSocket. Unlike the standard one, `ws` throws errors that have no listener.
-class StandardWebSocket extends require('ws').WebSocket {
-  constructor(url: string, protocols?: string[]) {
-    super(url, protocols);
-    this.on('error', () => {});
-  }
-}
-Object.assign(globalThis, { WebSocket: StandardWebSocket });

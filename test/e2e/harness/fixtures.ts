@@ -34,7 +34,6 @@ function buildStorageState(origin: string, user: ApiUser) {
 export const test = baseTest.extend<TestFixtures, { stack: Stack }>({
   // A worker runs one test at a time, so a test can change the clock of the worker's server.
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const stack = await startStack();
       await provide(stack);
