@@ -1,9 +1,7 @@
-import { setTimeout } from 'node:timers/promises';
 import execa from 'execa';
 import which from 'which';
 import { resolvePath } from './paths';
-
-const READINESS_POLL_INTERVAL_MS = 100;
+import { waitUntilReady } from './readiness';
 
 export interface GoServerOptions {
   executablePath: string;
@@ -19,13 +17,6 @@ export async function buildGoServer(executablePath: string) {
     throw new Error('Go is not on PATH: install Go 1.26 or later from https://go.dev/dl/.');
   }
   await execa('go', ['build', '-o', executablePath, './dev'], { cwd: resolvePath('server') });
-}
-
-function isReady(httpAddress: string): Promise<boolean> {
-  return fetch(`http://${httpAddress}/readyz`).then(
-    response => response.ok,
-    () => false,
-  );
 }
 
 /**
@@ -46,15 +37,9 @@ export async function startGoServer({ executablePath, environment, onOutput }: G
   };
   child.all?.on('data', chunk => handleOutput(String(chunk)));
 
-  let hasExited = false;
-  const exit = child.then(() => {
-    hasExited = true;
-  });
-  while (!(await isReady(environment.HTTP_ADDRESS))) {
-    if (hasExited) {
-      throw new Error(`The server did not start: ${startupOutput.trim()}`);
-    }
-    await setTimeout(READINESS_POLL_INTERVAL_MS);
+  const exit = child.then(() => {});
+  if (!(await waitUntilReady(`http://${environment.HTTP_ADDRESS}/readyz`, exit))) {
+    throw new Error(`The server did not start: ${startupOutput.trim()}`);
   }
   onOutput(startupOutput);
   handleOutput = onOutput;

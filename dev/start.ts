@@ -3,6 +3,7 @@ import execa from 'execa';
 import getPort from 'get-port';
 import { buildGoServer, startGoServer } from './goServer';
 import { resolvePath } from './paths';
+import { waitUntilReady } from './readiness';
 import { seedOnce } from './seed/seed';
 import { TEST_LOGINS } from './seed/testLogins';
 import { startShop } from './shop/shopServer';
@@ -60,14 +61,19 @@ async function runDevEnvironment() {
     reject: false,
   });
   const shop = await startShop(shopPort);
-  const [preview] = await Promise.all([
+  const metroUrl = `http://localhost:${metroPort}`;
+  const [preview, isMetroReady] = await Promise.all([
     startMetroPreview(previewPort, { serverUrl, shopUrl: shop.url }),
+    waitUntilReady(`${metroUrl}/status`, metro),
     seedOnce(serverUrl, shop.url),
   ]);
+  if (!isMetroReady) {
+    throw new Error('Metro did not start.');
+  }
   printSummary({
     'Browser preview': preview.url,
     Server: serverUrl,
-    'Metro for phones': `http://localhost:${metroPort}`,
+    'Metro for phones': metroUrl,
     'Demo shop': shop.url,
   });
 

@@ -99,7 +99,7 @@ body {
 }
 .scanner-form {
   position: fixed;
-  top: 45%;
+  top: 49%;
   left: 50%;
   translate: -50% -50%;
   display: grid;
