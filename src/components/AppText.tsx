@@ -1,5 +1,12 @@
 import { Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALE, typography, useColors, type ColorRole, type TextVariant } from '../theme';
+import {
+  headlineMaxFontScales,
+  MAX_FONT_SCALE,
+  typography,
+  useColors,
+  type ColorRole,
+  type TextVariant,
+} from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,7 +24,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={headlineMaxFontScales[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText variant="badge" color={foreground} style={styles.label}>
+      <AppText variant="badge" color={foreground} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </View>

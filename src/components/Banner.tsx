@@ -36,7 +36,7 @@ export function Banner({
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.text}>
         {title ? (
-          <AppText variant="label" color={foreground}>
+          <AppText variant="label" color={foreground} numberOfLines={2}>
             {title}
           </AppText>
         ) : null}
@@ -79,5 +79,10 @@ const styles = StyleSheet.create({
   },
   mainInRow: { flex: 1 },
   text: { flex: 1 },
-  stackedAction: { alignSelf: 'flex-start', marginLeft: 34, marginTop: -spacing.lg },
+  stackedAction: {
+    alignSelf: 'flex-start',
+    marginLeft: 34,
+    marginTop: -spacing.md,
+    marginBottom: spacing.xs,
+  },
 });

@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
   button: {
     minHeight: size.control,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
     borderRadius: radius.control,
   },
   smallButton: {

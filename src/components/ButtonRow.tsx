@@ -3,19 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 
 interface ButtonRowProps {
-  /** Sizes each button by its label instead of giving all the same width. */
-  isProportional?: boolean;
+  /**
+   * `equal` widths, or `proportional` to the labels. Both wrap the row when a label does not fit,
+   * while `fixed` keeps equal widths and wraps the label.
+   */
+  sizing?: 'equal' | 'proportional' | 'fixed';
 }
 
-/** Lays buttons side by side, and wraps them when their labels do not fit. */
-export function ButtonRow({ isProportional, children }: PropsWithChildren<ButtonRowProps>) {
+export function ButtonRow({ sizing = 'equal', children }: PropsWithChildren<ButtonRowProps>) {
   const buttons = Children.toArray(children).filter(isValidElement);
   // Just under an equal share, so that rounding cannot cause a wrap.
-  const minWidth = isProportional ? undefined : (`${99.9 / buttons.length}%` as const);
+  const share = `${99.9 / buttons.length}%` as const;
+  const widthStyle = { equal: { minWidth: share }, proportional: null, fixed: { width: share } }[
+    sizing
+  ];
   return (
     <View style={styles.row}>
       {buttons.map(button => (
-        <View key={button.key} style={[styles.cell, { minWidth }]}>
+        <View key={button.key} style={[styles.cell, widthStyle]}>
           {button}
         </View>
       ))}

@@ -31,7 +31,7 @@ export function CheckButton(props: CheckButtonProps) {
       ) : (
         <Icon name={isChecked ? 'check-circle' : 'circle-outline'} size={24} color={color} />
       )}
-      <AppText variant="badge" color={color}>
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={1.4}>
         {props.label}
       </AppText>
     </Touchable>

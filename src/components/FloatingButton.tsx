@@ -15,6 +15,7 @@ const createStyles = (colors: Colors) =>
       position: 'absolute',
       right: spacing.lg,
       maxWidth: '90%',
+      paddingLeft: spacing.lg,
       paddingRight: spacing.xl,
       borderRadius: radius.pill,
       boxShadow: `0 8px 20px ${colors.shadow}`,

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useErrorMessage } from '../hooks/useErrorMessage';
-import { spacing, type ColorRole } from '../theme';
+import { MAX_FONT_SCALE, spacing, typography, type ColorRole } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -14,10 +14,14 @@ interface HintProps {
 }
 
 export function Hint({ icon, text, color = 'textTertiary', isAlert = false }: HintProps) {
+  const { fontScale } = useWindowDimensions();
+  const firstLineHeight = typography.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   useAnnouncement(isAlert ? text : undefined);
   return (
     <View role={isAlert ? 'alert' : undefined} style={styles.hint}>
-      <Icon name={icon} size={18} color={color} />
+      <View style={[styles.icon, { height: firstLineHeight }]}>
+        <Icon name={icon} size={18} color={color} />
+      </View>
       <AppText variant="caption" color={color} style={styles.text}>
         {text}
       </AppText>
@@ -37,5 +41,6 @@ export function RequestError({ error }: { error: unknown }) {
 
 const styles = StyleSheet.create({
   hint: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

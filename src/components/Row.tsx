@@ -10,6 +10,7 @@ interface RowProps {
   overline?: string;
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile. */
@@ -28,6 +29,7 @@ export function Row({
   overline,
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   leading,
@@ -56,7 +58,7 @@ export function Row({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textTertiary">
+          <AppText variant="caption" color="textTertiary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}

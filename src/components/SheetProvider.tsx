@@ -9,18 +9,12 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {
-  Animated,
-  Easing,
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, Easing, Keyboard, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationMs, radius, spacing, useStyles, type Colors } from '../theme';
+import { SHEET_TITLE_ID } from './SheetTitle';
 
 const SLIDE_DISTANCE = 320;
 
@@ -86,6 +80,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
         closeDuration={0}
         onOpen={startSlide}
         customModalProps={{
+          'aria-labelledby': SHEET_TITLE_ID,
           animationType: 'fade',
           statusBarTranslucent: true,
           navigationBarTranslucent: true,
@@ -121,5 +116,5 @@ const createStyles = (colors: Colors) =>
       backgroundColor: colors.surface,
     },
     handle: { width: 40, height: 4, backgroundColor: colors.border },
-    content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   });

@@ -30,3 +30,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** As in the systems' own text styles, large type grows less, so that long words fit on a line. */
+export const headlineMaxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.6,
+  heading: 1.8,
+};

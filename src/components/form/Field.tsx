@@ -27,7 +27,7 @@ export function Field({
       <View style={styles.labelRow}>
         <AppText variant="label" style={styles.label}>
           {label}
-          {isOptional && (
+          {isOptional && !counter && (
             <AppText variant="caption" color="textTertiary">
               {`  ${t('form.optional')}`}
             </AppText>

@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     minHeight: size.control - 2,
     gap: 2,
     paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
   },
   transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
 });

@@ -1,7 +1,8 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { radius, spacing, useStyles, type Colors } from '../../theme';
+import { durationMs, radius, size, spacing, useStyles, type Colors } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
@@ -32,10 +33,12 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + spacing.xs}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationMs.medium }}
+      topOffset={insets.top + size.header}
       visibilityTime={VISIBILITY_TIME_MS}
     />
   );
@@ -47,8 +50,7 @@ const createStyles = (colors: Colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
-      // Leaves the header's buttons uncovered.
-      marginHorizontal: 52,
+      marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
       borderRadius: radius.card,

@@ -56,11 +56,10 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
               <ControlFrame
                 key={index}
                 hasError={isComplete && Boolean(error)}
-                style={[styles.cell, hasCaret && styles.activeCell]}
+                isFocused={hasCaret}
+                style={styles.cell}
               >
-                <AppText variant="title" maxFontSizeMultiplier={1.5}>
-                  {code[index]}
-                </AppText>
+                <AppText variant="title">{code[index]}</AppText>
                 {hasCaret && <View style={styles.caret} />}
               </ControlFrame>
             );
@@ -80,6 +79,5 @@ const createStyles = (colors: Colors) =>
       pointerEvents: 'none',
     },
     cell: { flex: 1, justifyContent: 'center', minHeight: 60 },
-    activeCell: { borderColor: colors.accent },
     caret: { width: 2, height: 24, borderRadius: 1, backgroundColor: colors.accent },
   });

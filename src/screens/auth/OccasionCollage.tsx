@@ -17,11 +17,11 @@ const TILES = [
 
 export function OccasionCollage() {
   const styles = useStyles(createStyles);
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const widthScale = (width - 2 * spacing.lg) / CANVAS.width;
   const scale = Math.max(
     MIN_SCALE,
-    Math.min(1, widthScale, (height - FORM_HEIGHT) / CANVAS.height),
+    Math.min(1, widthScale, (height - FORM_HEIGHT * fontScale) / CANVAS.height),
   );
   return (
     <View style={[styles.canvas, { width: CANVAS.width * scale, height: CANVAS.height * scale }]}>

@@ -5,6 +5,7 @@ import type { MyReservation } from '../../api/types';
 import { CheckButton } from '../../components/CheckButton';
 import { RequestError } from '../../components/Hint';
 import { IconButton } from '../../components/IconButton';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme';
 import { openUrl } from '../../utils/openUrl';
@@ -13,13 +14,15 @@ import { GiftRow } from './GiftRow';
 export function MyGiftRow({ reservation }: { reservation: MyReservation }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isCompact = useIsCompact();
   const [updateReservation, update] = useUpdateReservationMutation();
   const { id, item, list, qty, isBought } = reservation;
   const { sourceUrl } = item;
 
   const controls = (
     <>
-      {sourceUrl ? (
+      {/* On a narrow screen the title needs the space, and the item screen has the link. */}
+      {sourceUrl && !isCompact ? (
         <IconButton
           icon="open-in-new"
           iconSize={20}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { MyReservation } from '../../api/types';
 import { RowGroup } from '../../components/Card';
 import { GoHomeButton } from '../../components/GoHomeButton';
@@ -15,6 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useListTexts } from '../../hooks/useListTexts';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useMyReservations, type Resource } from '../../hooks/useResources';
+import { size } from '../../theme';
 import { groupBy } from '../../utils/groupBy';
 import { MyGiftRow } from './MyGiftRow';
 import { SummaryCard } from './SummaryCard';
@@ -69,7 +70,7 @@ function MyGifts({
         </Section>
       )}
       refreshControl={refreshControl}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, styles.content]}
       ListHeaderComponentStyle={{ gap: contentStyle.gap }}
       ListHeaderComponent={
         <>
@@ -79,13 +80,15 @@ function MyGifts({
         </>
       }
       ListEmptyComponent={
-        <StatusMessage
-          occasion="myself"
-          title={t('gifts.emptyTitle')}
-          message={t('gifts.emptyMessage')}
-        >
-          <GoHomeButton />
-        </StatusMessage>
+        <View style={styles.empty}>
+          <StatusMessage
+            occasion="myself"
+            title={t('gifts.emptyTitle')}
+            message={t('gifts.emptyMessage')}
+          >
+            <GoHomeButton />
+          </StatusMessage>
+        </View>
       }
       ListFooterComponent={
         hasReservations ? <Hint icon="eye-off-outline" text={t('gifts.privacy')} /> : undefined
@@ -107,3 +110,8 @@ export function MyGiftsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: size.header },
+});

@@ -4,6 +4,10 @@ import { AppText } from '../../components/AppText';
 import { Art } from '../../components/Art';
 import { useHasLargeText } from '../../hooks/useIsCompact';
 import { radius, spacing, useColors } from '../../theme';
+import { getLongestWordLength } from '../../utils/words';
+
+// A longer amount does not fit beside the art.
+const MAX_WORD_LENGTH = 12;
 
 interface SummaryCardProps {
   occasion: Occasion;
@@ -15,6 +19,7 @@ interface SummaryCardProps {
 export function SummaryCard({ occasion, overline, headline, caption }: SummaryCardProps) {
   const backgroundColor = useColors().occasionTint[occasion];
   const hasLargeText = useHasLargeText();
+  const hasLongWord = getLongestWordLength(headline) > MAX_WORD_LENGTH;
   return (
     <View style={[styles.card, { backgroundColor }]}>
       <View style={styles.text}>
@@ -26,7 +31,7 @@ export function SummaryCard({ occasion, overline, headline, caption }: SummaryCa
           {caption}
         </AppText>
       </View>
-      {!hasLargeText && <Art name={occasion} size={76} />}
+      {!hasLargeText && !hasLongWord && <Art name={occasion} size={76} />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ItemThumbnail } from '../../components/ItemImage';
 import { Touchable } from '../../components/Touchable';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useHasLargeText, useIsCompact } from '../../hooks/useIsCompact';
 import { useListTexts } from '../../hooks/useListTexts';
 import { spacing, useColors } from '../../theme';
 
@@ -18,6 +18,7 @@ export function FeaturedListCard({ list }: { list: ListSummary }) {
   const navigation = useNavigation();
   const colors = useColors();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const { getDateText, getStatusText } = useListTexts();
   const statusText = getStatusText(list);
 
@@ -34,10 +35,12 @@ export function FeaturedListCard({ list }: { list: ListSummary }) {
               {list.name}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {[getDateText(list, 'long'), list.mood].filter(Boolean).join(' · ')}
+              {[getDateText(list, 'long'), list.mood]
+                .filter(Boolean)
+                .join(isCompact ? '\n' : ' · ')}
             </AppText>
           </View>
-          <Art name={list.occasion} size={isCompact ? 76 : 104} />
+          {!hasLargeText && <Art name={list.occasion} size={isCompact ? 76 : 104} />}
         </View>
         <View style={styles.bottom}>
           {list.thumbnailUrls.slice(0, isCompact ? 3 : 4).map((url, index) => (

@@ -41,7 +41,7 @@ export function HomeHeader({ hasJoinedLists }: { hasJoinedLists: boolean }) {
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="display">
         {t('home.title')}
       </AppText>
     </View>

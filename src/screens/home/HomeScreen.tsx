@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListSummary } from '../../api/types';
 import { Button } from '../../components/Button';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -53,13 +53,14 @@ function ListCards({ lists, resource }: { lists: ListSummary[]; resource: Resour
       data={[...hostedLists, ...joinedLists]}
       renderItem={renderList}
       refreshControl={refreshControl}
-      contentContainerStyle={[contentStyle, styles.content]}
+      contentContainerStyle={contentStyle}
       ListHeaderComponentStyle={styles.banners}
       ListHeaderComponent={
         <>
           <RefreshErrorBanner resource={resource} />
           <ReminderBanners />
           <NoticeBanners maxCount={MAX_NOTICE_COUNT} />
+          <View />
         </>
       }
     />
@@ -70,6 +71,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const resource = useLists();
+  const refreshControl = useRefreshControl(resource.refetch);
   const lists = resource.data;
   const hasJoinedLists = lists?.some(list => list.role === 'guest') ?? false;
   const openNewList = () => navigation.navigate('NewList');
@@ -78,7 +80,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Screen header={<HomeHeader hasJoinedLists={hasJoinedLists} />} fetchedAt={resource.fetchedAt}>
       {!lists && <LoadState resource={resource} skeleton={skeleton} />}
       {lists?.length === 0 && (
-        <StatusView occasion="myself" title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+        <StatusView
+          occasion="myself"
+          title={t('home.emptyTitle')}
+          message={t('home.emptyMessage')}
+          refreshControl={refreshControl}
+        >
           <Button
             icon="plus"
             label={t('home.create')}
@@ -108,7 +115,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 }
 
 const styles = StyleSheet.create({
-  // The gap after the banners is also there when they are empty, and serves as the top padding.
-  content: { paddingTop: 0 },
-  banners: { gap: spacing.sm },
+  // The margin cancels the list's gap. The empty view at the end restores it after a banner.
+  banners: { gap: spacing.md, marginBottom: -spacing.md },
 });

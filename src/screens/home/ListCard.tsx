@@ -7,7 +7,7 @@ import { ArtTile } from '../../components/Art';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useHasLargeText, useIsCompact } from '../../hooks/useIsCompact';
 import { useListTexts } from '../../hooks/useListTexts';
 import { spacing } from '../../theme';
 
@@ -27,6 +27,7 @@ export function ListCard({ list }: { list: ListSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const { getDateText } = useListTexts();
   const details =
     list.role === 'guest'
@@ -36,12 +37,12 @@ export function ListCard({ list }: { list: ListSummary }) {
   return (
     <Touchable onPress={() => navigation.navigate('ListDetail', { listId: list.id })}>
       <Card style={styles.card}>
-        <ArtTile occasion={list.occasion} size={64} />
+        {!hasLargeText && <ArtTile occasion={list.occasion} size={64} />}
         <View style={styles.text}>
           <AppText variant="heading" numberOfLines={2}>
             {list.name}
           </AppText>
-          <AppText variant="caption" color="textTertiary" numberOfLines={3}>
+          <AppText variant="caption" color="textTertiary">
             {details.join(' · ')}
           </AppText>
           {isCompact && <ListBadge list={list} />}

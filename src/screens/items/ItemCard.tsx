@@ -71,7 +71,7 @@ export const ItemCard = memo(function ItemCard({ item, occasion, isHost }: ItemC
           style={styles.image}
         />
         <View style={styles.text}>
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={2} android_hyphenationFrequency="normal">
             {item.title}
           </AppText>
           {item.priceAmount ? (
@@ -102,7 +102,8 @@ const styles = StyleSheet.create({
     top: spacing.sm,
     left: spacing.sm,
     right: spacing.sm,
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.xs,
   },
   text: {

@@ -10,6 +10,7 @@ import { RequestError } from '../../components/Hint';
 import { ItemImage } from '../../components/ItemImage';
 import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/SheetProvider';
+import { useHasLargeText } from '../../hooks/useIsCompact';
 import { radius, spacing, useColors } from '../../theme';
 import { openUrl } from '../../utils/openUrl';
 import { ItemFacts } from './ItemFacts';
@@ -36,6 +37,7 @@ export function ItemDetailLayout({
   const { t } = useTranslation();
   const sheet = useSheet();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const [isImageVisible, setIsImageVisible] = useState(true);
   const { height } = useWindowDimensions();
@@ -83,7 +85,7 @@ export function ItemDetailLayout({
       </ScrollView>
       <Footer>
         <RequestError error={error} />
-        <ButtonRow>
+        <ButtonRow sizing={hasLargeText ? 'equal' : 'fixed'}>
           {sourceUrl ? (
             <Button
               variant="secondary"

@@ -9,9 +9,12 @@ import { spacing } from '../../theme';
 import { getHost } from '../../utils/links';
 import { ItemBadges } from './ItemBadges';
 
+const MAX_LARGE_TITLE_LENGTH = 70;
+
 export function ItemFacts({ item, isHost }: { item: Item; isHost: boolean }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const isTitleLarge = item.title.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <>
       <View style={styles.heading}>
@@ -20,7 +23,7 @@ export function ItemFacts({ item, isHost }: { item: Item; isHost: boolean }) {
             {getHost(item.sourceUrl)}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="title" selectable>
+        <AppText role="heading" variant={isTitleLarge ? 'title' : 'heading'} selectable>
           {item.title}
         </AppText>
         <View style={styles.priceRow}>
@@ -29,7 +32,9 @@ export function ItemFacts({ item, isHost }: { item: Item; isHost: boolean }) {
               {formatPrice(item.priceAmount, item.currency)}
             </AppText>
           ) : null}
-          <ItemBadges item={item} isHost={isHost} tone="neutral" />
+          <View style={styles.badges}>
+            <ItemBadges item={item} isHost={isHost} tone="neutral" />
+          </View>
         </View>
       </View>
       {item.note ? (
@@ -56,5 +61,6 @@ const styles = StyleSheet.create({
   heading: { gap: 6 },
   priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 2 },
   price: { flexGrow: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: 6 },
   note: { paddingHorizontal: 14, paddingVertical: spacing.md },
 });

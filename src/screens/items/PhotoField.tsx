@@ -64,7 +64,7 @@ export function PhotoField({ imageUrl, occasion, upload, onRemove }: PhotoFieldP
           occasion={occasion}
           artSize={72}
           isDimmed={upload.isPending}
-          style={styles.image}
+          style={[styles.image, !url && styles.emptyImage]}
         />
         <View style={styles.action}>
           <Badge tone="surface" icon="camera-outline" label={label} />
@@ -80,6 +80,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     field: { overflow: 'hidden', borderRadius: radius.card },
     image: { height: 156, padding: spacing.md },
+    emptyImage: { backgroundColor: colors.surfaceInset },
     action: { position: 'absolute', right: 10, bottom: 10, maxWidth: '90%' },
     progress: { position: 'absolute', bottom: 0, height: 4, backgroundColor: colors.accent },
   });

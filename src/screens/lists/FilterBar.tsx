@@ -65,7 +65,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
-      alignItems: 'flex-start',
+      alignItems: 'center',
       marginVertical: -spacing.xs,
       marginRight: -spacing.sm,
     },

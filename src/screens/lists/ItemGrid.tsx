@@ -6,7 +6,7 @@ import type { Item, ListDetail } from '../../api/types';
 import { RefreshErrorBanner } from '../../components/LoadState';
 import { StatusMessage } from '../../components/StatusView';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { useHasLargeText } from '../../hooks/useIsCompact';
+import { useHasLargeText, useIsCompact } from '../../hooks/useIsCompact';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { Resource } from '../../hooks/useResources';
 import { spacing, useColors } from '../../theme';
@@ -29,11 +29,13 @@ interface ItemGridProps {
 
 function EmptyGrid({ filter, isHost }: { filter: ItemFilter; isHost: boolean }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const roleKey = isHost ? 'host' : 'guest';
   const key = filter === 'available' || filter === 'mine' ? filter : roleKey;
   return (
     <StatusMessage
       icon="gift-outline"
+      isSmall={isCompact}
       title={t(`list.empty.${key}.title`)}
       message={t(`list.empty.${key}.message`)}
     />

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import type { ListDetail } from '../../api/types';
 import { AppText } from '../../components/AppText';
@@ -17,11 +19,17 @@ import { spacing } from '../../theme';
 import { ReorderRow } from './ReorderRow';
 import { useItemOrder } from './useItemOrder';
 
+const DRAG_THRESHOLD = 4;
+
 function ReorderableItems({ list }: { list: ListDetail }) {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const isOffline = useIsOffline();
   const { items, moveToIndex, isPending, error } = useItemOrder(list);
+  // The library's default gesture also activates sideways, which blocks swiping back.
+  const [panGesture] = useState(() =>
+    Gesture.Pan().activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]),
+  );
   return (
     <>
       <View style={styles.intro}>
@@ -30,6 +38,8 @@ function ReorderableItems({ list }: { list: ListDetail }) {
       </View>
       <ReorderableList
         data={items}
+        // @ts-expect-error The library needs the builder gesture, which Gesture Handler 3 types as LegacyPanGesture.
+        panGesture={panGesture}
         keyExtractor={item => item.id}
         onReorder={({ from, to }) => moveToIndex(from, to)}
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -48,6 +48,7 @@ export function SettingsScreen() {
               leading={<Avatar name={user.displayName} />}
               title={user.displayName}
               subtitle={user.email}
+              subtitleLineCount={1}
               trailingIcon="pencil-outline"
               isDisabled={isOffline}
               onPress={() => sheet.open(<DisplayNameSheet />)}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ignoreNotFound } from '../../api/errors';
 import { useRemoveMemberMutation } from '../../api/sharingApi';
 import type { Host, ListDetail } from '../../api/types';
@@ -53,7 +54,9 @@ export function HostRow({ list, host }: HostRowProps) {
       title={isMe ? t('cohosts.you', { name }) : name}
       trailing={
         host.role === 'owner' ? (
-          <Badge label={t('roles.owner')} />
+          <View style={styles.badge}>
+            <Badge label={t('roles.owner')} />
+          </View>
         ) : (
           <Button
             variant="link"
@@ -68,3 +71,7 @@ export function HostRow({ list, host }: HostRowProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { marginRight: 6 },
+});

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResetShareTokenMutation } from '../../api/sharingApi';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Confirmation } from '../../components/Confirmation';
@@ -24,7 +23,7 @@ export function ShareSheet({ listId }: { listId: string }) {
   const url = list?.shareUrl;
 
   if (!list || !url) {
-    return <AppText align="center">{t('load.goneTitle')}</AppText>;
+    return <SheetTitle title={t('load.goneTitle')} />;
   }
   if (page === 'save') {
     return <SaveQrSheet list={list} url={url} onBack={showMainPage} />;
@@ -49,7 +48,7 @@ export function ShareSheet({ listId }: { listId: string }) {
       {reset.isSuccess && (
         <Hint icon="check-circle" color="success" text={t('share.reset.done')} isAlert />
       )}
-      <ButtonRow isProportional>
+      <ButtonRow sizing="proportional">
         <ShareTextButton text={t('share.text', { name: list.name, url })} />
         <Button
           variant="secondary"
