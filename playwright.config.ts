@@ -17,6 +17,7 @@ export default defineConfig({
   use: { ...browserOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'app', testMatch: '*.test.ts', teardown: 'logs' },
+    { name: 'accessibility', testDir: 'test/screenshots', testMatch: '*.test.ts' },
     { name: 'logs', testMatch: 'serverLogs.teardown.ts' },
   ],
 });
