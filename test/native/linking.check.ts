@@ -6,6 +6,7 @@ import {
   createTemporaryDirectory,
   listFiles,
   readJson,
+  readText,
   resolvePath,
   runCommand,
 } from './support/repository';
@@ -65,6 +66,17 @@ describe('autolinking', () => {
 
     expect(listPermissions()).toEqual(expect.arrayContaining(libraryPermissions));
   });
+});
+
+// Gradle rejects a library whose compileSdk is below that required by React Native's dependencies.
+it("compiles each Android library against the app's SDK version", () => {
+  const fixedVersionPattern = /^\s*compileSdk(Version)?[ =]+\d+/m;
+  const buildFilePaths = nativePackages
+    .filter(name => name !== '@notifee/react-native') // Its Gradle plugin overrides the fixed version.
+    .map(name => `node_modules/${name}/android/build.gradle`)
+    .filter(file => existsSync(resolvePath(file)));
+
+  expect(buildFilePaths.filter(file => fixedVersionPattern.test(readText(file)))).toEqual([]);
 });
 
 describe('codegen', () => {
