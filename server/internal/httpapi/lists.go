@@ -21,7 +21,7 @@ func (h *Handlers) CreateList(ctx context.Context, request api.CreateListRequest
 // GetList handles GET /lists/{id}.
 func (h *Handlers) GetList(ctx context.Context, request api.GetListRequestObject) (api.GetListResponseObject, error) {
 	list, err := h.wishlists.GetList(ctx, getCaller(ctx).UserID, request.ID)
-	return api.GetList200JSONResponse(list), err
+	return listResponse{list: &list}, err
 }
 
 // UpdateList handles PATCH /lists/{id}.

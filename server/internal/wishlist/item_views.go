@@ -1,7 +1,6 @@
 package wishlist
 
 import (
-	"context"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -39,27 +38,13 @@ func (s *Service) buildItemTemplate(row item) itemTemplate {
 	return itemTemplate{view: view, addedBy: row.AddedBy, isAddedByGuest: row.IsAddedByGuest}
 }
 
-// findItemViews returns the items of a list as the member in access sees them.
-func (s *Service) findItemViews(ctx context.Context, access listAccess) ([]api.Item, error) {
-	templates, err := s.getItemTemplates(ctx, access.List)
-	if err != nil {
-		return nil, err
-	}
-	db := s.db.WithContext(ctx)
-	reservations, err := s.findReservationViews(db, access, nil)
-	if err != nil {
-		return nil, err
-	}
-	return buildItemViews(db, access, templates, reservations)
-}
-
 // getItemView returns one item as the member in access sees it, or errNotFound if it is hidden from them.
 func (s *Service) getItemView(db *gorm.DB, access listAccess, itemID string) (api.Item, error) {
 	row, err := getItem(db, access, itemID)
 	if err != nil {
 		return api.Item{}, err
 	}
-	reservations, err := s.findReservationViews(db, access, &row.ID)
+	reservations, err := s.findItemReservations(db, access, row.ID)
 	if err != nil {
 		return api.Item{}, err
 	}
@@ -78,7 +63,7 @@ func getItem(db *gorm.DB, access listAccess, itemID string) (item, error) {
 }
 
 // buildItemViews completes templates for one member. A guest gets an archived item only if they reserved it.
-func buildItemViews(db *gorm.DB, access listAccess, templates []itemTemplate, reservations map[string]reservationView) ([]api.Item, error) {
+func buildItemViews(db *gorm.DB, access listAccess, templates []itemTemplate, reservations reservationViews) ([]api.Item, error) {
 	var guestNames map[string]*string
 	if access.isHost() {
 		var err error

@@ -11,11 +11,16 @@ const summaryThumbnailCount = 4
 
 // GetList returns a list and its items as the role of userID sees them.
 func (s *Service) GetList(ctx context.Context, userID, listID string) (api.ListDetail, error) {
-	access, err := s.getAccess(s.db.WithContext(ctx), userID, listID)
+	db := s.db.WithContext(ctx)
+	access, reservations, err := s.getAccessAndReservations(db, userID, listID)
 	if err != nil {
 		return api.ListDetail{}, err
 	}
-	items, err := s.findItemViews(ctx, access)
+	templates, err := s.getItemTemplates(ctx, access.List)
+	if err != nil {
+		return api.ListDetail{}, err
+	}
+	items, err := buildItemViews(db, access, templates, reservations)
 	if err != nil {
 		return api.ListDetail{}, err
 	}

@@ -175,3 +175,13 @@ func TestCreateList_WithIDOfDeletedListShowsNoneOfItsItems(t *testing.T) {
 
 	assert.Equal(t, []string{"Candle"}, getTitles(f.getList(f.guest).Items))
 }
+
+// GET has its own JSON encoder; the other routes that return a list use the generated one.
+func TestGetList_EncodesLikeOtherRoutes(t *testing.T) {
+	f := newFixture(t)
+	f.Clock.Advance(1234567 * time.Microsecond)
+	f.addItem(f.guest, object{"title": "<b>\"Grüße\"\\ 🎁\u2028&\x01</b>", "note": "a\nb", "priceAmount": "1", "isReservedByMe": true})
+	expected := f.owner.Post(f.listPath+"/reveal", nil)
+
+	assert.Equal(t, strings.TrimSpace(string(expected.Body)), string(f.owner.Get(f.listPath).Body))
+}

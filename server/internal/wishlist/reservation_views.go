@@ -2,6 +2,8 @@ package wishlist
 
 import (
 	"fmt"
+	"strconv"
+	"strings"
 
 	"gorm.io/gorm"
 
@@ -15,57 +17,96 @@ type reservationView struct {
 	entries []api.ItemReservation
 }
 
-// Both queries read the role and the reveal time themselves, so no row that the member may not see
-// leaves the database. Their parameters are the list id, the user id and, for hosts, the current time.
-const (
-	selectReservationsForGuest = `
-		SELECT r.item_id, r.qty, CASE WHEN r.user_id = m.user_id THEN r.id END, NULL, NULL, NULL::boolean
-		FROM memberships m
-		JOIN reservations r ON r.list_id = m.list_id
-		WHERE m.list_id = ? AND m.user_id = ? AND m.role = 'guest'`
+// reservationViews holds the views of one list by item id.
+type reservationViews map[string]reservationView
 
-	selectReservationsForHost = `
-		SELECT r.item_id, r.qty, r.id, r.user_id, (SELECT display_name FROM users WHERE id = r.user_id), r.is_thanked
+// Both queries check the role, and the one for hosts the reveal time, so no reservation that the
+// member may not see leaves the database.
+const (
+	// guestReservationsSubquery gives the reservations for membership m as one value, so that a guest's
+	// read of a list needs no further round trip: "itemID qty" or, for their own, "itemID qty id",
+	// separated by commas.
+	guestReservationsSubquery = `
+		SELECT string_agg(concat_ws(' ', r.item_id, r.qty, CASE WHEN r.user_id = m.user_id THEN r.id END), ',')
+		FROM reservations r
+		WHERE r.list_id = m.list_id AND m.role = 'guest'`
+
+	selectHostReservations = `
+		SELECT r.item_id, r.id, r.qty, r.is_thanked, r.user_id AS guest_id,
+			(SELECT display_name FROM users WHERE id = r.user_id) AS guest_name
 		FROM memberships m
 		JOIN wish_lists l ON l.id = m.list_id
 		JOIN reservations r ON r.list_id = m.list_id
 		WHERE m.list_id = ? AND m.user_id = ? AND m.role <> 'guest' AND l.reveal_at <= ?`
 )
 
-// findReservationViews returns, by item id, the reservations on a list that the member in access may
-// know about. An itemID other than nil restricts them to that item.
-func (s *Service) findReservationViews(db *gorm.DB, access listAccess, itemID *string) (map[string]reservationView, error) {
-	query, arguments := selectReservationsForGuest, []any{access.List.ID, access.UserID}
-	if access.isHost() {
-		query, arguments = selectReservationsForHost, append(arguments, s.now())
-	}
-	if itemID != nil {
-		query, arguments = query+" AND r.item_id = ?", append(arguments, *itemID)
-	}
-	rows, err := db.Raw(query+" ORDER BY r.created_at, r.id", arguments...).Rows()
+// getAccessAndReservations is getAccess that also returns the reservations on the whole list.
+func (s *Service) getAccessAndReservations(db *gorm.DB, userID, listID string) (listAccess, reservationViews, error) {
+	const query = "SELECT" + accessColumns + ", coalesce((" + guestReservationsSubquery + "), '')" + accessTables + " AND m.list_id = ?"
+	var guestReservations string
+	access, err := scanAccess(db.Raw(query, s.now(), userID, listID).Row(), &guestReservations)
 	if err != nil {
-		return nil, fmt.Errorf("read reservations: %w", err)
+		return listAccess{}, nil, err
 	}
-	defer rows.Close()
+	var views reservationViews
+	if access.isHost() {
+		views, err = s.findHostReservations(db, access, "")
+	} else {
+		views, err = parseGuestReservations(guestReservations)
+	}
+	return access, views, err
+}
 
-	views := make(map[string]reservationView)
-	var reservedItemID string
-	var reservationID *string
-	var entry api.ItemReservation
-	for rows.Next() {
-		if err := rows.Scan(&reservedItemID, &entry.Qty, &reservationID, &entry.GuestID, &entry.GuestName, &entry.IsThanked); err != nil {
-			return nil, fmt.Errorf("scan reservation: %w", err)
-		}
-		view := views[reservedItemID]
-		view.totalQty += entry.Qty
-		if reservationID != nil {
-			entry.ID = *reservationID
-			view.entries = append(view.entries, entry)
-		}
-		views[reservedItemID] = view
+// findItemReservations returns the reservations of one item.
+func (s *Service) findItemReservations(db *gorm.DB, access listAccess, itemID string) (reservationViews, error) {
+	if access.isHost() {
+		return s.findHostReservations(db, access, " AND r.item_id = ?", itemID)
 	}
-	if err := rows.Err(); err != nil {
+	const query = "SELECT coalesce((" + guestReservationsSubquery + " AND r.item_id = ?), '') FROM memberships m WHERE list_id = ? AND user_id = ?"
+	guestReservations, err := takeRow[string](db.Raw(query, itemID, access.List.ID, access.UserID), errNotFound)
+	if err != nil {
+		return nil, err
+	}
+	return parseGuestReservations(guestReservations)
+}
+
+// parseGuestReservations reads the value of guestReservationsSubquery.
+func parseGuestReservations(value string) (reservationViews, error) {
+	views := make(reservationViews, strings.Count(value, ","))
+	if value == "" {
+		return views, nil
+	}
+	for record := range strings.SplitSeq(value, ",") {
+		itemID, remainder, _ := strings.Cut(record, " ")
+		qtyText, reservationID, isOwn := strings.Cut(remainder, " ")
+		qty, err := strconv.Atoi(qtyText)
+		if err != nil {
+			return nil, fmt.Errorf("parse qty of reservation: %w", err)
+		}
+		view := views[itemID]
+		view.totalQty += qty
+		if isOwn {
+			view.entries = append(view.entries, api.ItemReservation{ID: reservationID, Qty: qty})
+		}
+		views[itemID] = view
+	}
+	return views, nil
+}
+
+// findHostReservations appends extraCondition, with extraArguments, to selectHostReservations.
+func (s *Service) findHostReservations(db *gorm.DB, access listAccess, extraCondition string, extraArguments ...any) (reservationViews, error) {
+	var rows []struct {
+		ItemID string
+		api.ItemReservation
+	}
+	arguments := append([]any{access.List.ID, access.UserID, s.now()}, extraArguments...)
+	if err := db.Raw(selectHostReservations+extraCondition+" ORDER BY r.created_at, r.id", arguments...).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("read reservations: %w", err)
+	}
+	views := make(reservationViews)
+	for _, row := range rows {
+		view := views[row.ItemID]
+		views[row.ItemID] = reservationView{totalQty: view.totalQty + row.Qty, entries: append(view.entries, row.ItemReservation)}
 	}
 	return views, nil
 }
