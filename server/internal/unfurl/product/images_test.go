@@ -25,6 +25,7 @@ var imageCases = []pageCase{
 	{"not a web address", "", heading + buildMeta("og:image", "file:///kettle.jpg"), ""},
 	{"lazy gallery image", "", `<img src="/sale.jpg"><div class="gallery"><img src="data:," data-src="/kettle.jpg"></div>` + heading, photoURL},
 	{"image named like the product", "", heading + `<img src="/visa.png" alt="Visa"><img src="/kettle.jpg" alt="Kettle">`, photoURL},
+	{"named image without a heading", "", `<title>Kettle</title><img src="/visa.png" alt="Visa"><img src="/kettle.jpg" alt="Kettle">`, photoURL},
 	{"linked variant", "?size=m", buildJSONLD(`{"@type":"ProductGroup","name":"Kettle","hasVariant":[
 		{"size":"S","image":"/small.jpg","offers":{"price":10}},{"size":"M","image":"/kettle.jpg","offers":{"price":20}}]}`), photoURL},
 	{"Amazon's largest size", "https://www.amazon.de/dp/B0", `<div id="dp"><span id="productTitle">Kettle</span><img id="landingImage"

@@ -13,6 +13,7 @@ const (
 	// maxImageDistance is how far, in nodes, a photo may be from the heading.
 	maxImageDistance     = 2000
 	maxVisibleImageCount = 100
+	maxNamedImageCount   = 500
 	minImageSideLength   = 100
 	// galleryDepth is the number of ancestors that are searched for a gallery's class.
 	galleryDepth = 5
@@ -26,7 +27,7 @@ var galleryRoles = []string{
 // listVisibleImageURLs returns the img elements near heading that look like the product's photo.
 func listVisibleImageURLs(page *page, title string, heading *dom.Node) []string {
 	if heading == nil {
-		return nil
+		return listNamedImageURLs(page, title)
 	}
 	type candidate struct {
 		source string
@@ -67,13 +68,28 @@ func scoreImage(image, heading *dom.Node, title string) int {
 			score = 2
 		}
 	}
-	if measureSimilarity(truncateField(image.FirstAttribute("alt", "title")), []string{title}) >= minHeadingSimilarity {
+	if hasProductName(image, title) {
 		score += 2
 	}
 	if score > 0 && containsAny(getRoleNames(image), "main", "primary", "featured") {
 		score++
 	}
 	return score
+}
+
+// listNamedImageURLs serves pages without a heading, where only an image's text ties it to the product.
+func listNamedImageURLs(page *page, title string) []string {
+	var imageURLs []string
+	for _, image := range limitCount(page.elementsByTag["img"], maxNamedImageCount) {
+		if !isSmallImage(image) && hasProductName(image, title) && !isInsideOtherContent(image) {
+			imageURLs = append(imageURLs, getImageSource(image))
+		}
+	}
+	return imageURLs
+}
+
+func hasProductName(image *dom.Node, title string) bool {
+	return measureSimilarity(truncateField(image.FirstAttribute("alt", "title")), []string{title}) >= minHeadingSimilarity
 }
 
 func isSmallImage(image *dom.Node) bool {
