@@ -64,6 +64,11 @@ describe.each(['android', 'ios'])('%s release bundle', platform => {
     );
   });
 
+  // Without the Babel transform, animations work in a browser and throw on a phone.
+  it('contains transformed worklets', () => {
+    expect(/\.__workletHash = \d+/.test(readFileSync(bundlePath, 'utf8'))).toBe(true);
+  });
+
   it('contains nothing from dev/, test/ or the browser preview', () => {
     const excludedPattern =
       /^(dev|test|node_modules\/(react-native-web|react-dom))\/|^src\/.*\.test\./;
