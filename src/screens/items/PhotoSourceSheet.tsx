@@ -56,7 +56,10 @@ export function PhotoSourceSheet({ onPicked, onRemove }: PhotoSourceSheetProps) 
           icon="camera-off-outline"
           tone="warning"
           message={t('photo.denied')}
-          action={{ label: t('common.openSettings'), onPress: permissions.openSystemSettings }}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => permissions.openSystemSettings(),
+          }}
         />
       )}
       {status === 'unavailable' && <ErrorHint text={t('photo.unavailable')} />}

@@ -27,7 +27,7 @@ function NotificationPermissionBanner() {
   }
   const action =
     permission === 'denied'
-      ? { label: t('common.openSettings'), onPress: permissions.openSystemSettings }
+      ? { label: t('common.openSettings'), onPress: () => permissions.openSystemSettings() }
       : {
           label: t('settings.allowNotifications'),
           onPress: () => dispatch(requestNotificationPermission()),

@@ -89,7 +89,10 @@ export function SaveQrSheet({ list, url, onBack }: SaveQrSheetProps) {
           icon="image-off-outline"
           tone="warning"
           message={t('share.saveDenied')}
-          action={{ label: t('common.openSettings'), onPress: permissions.openSystemSettings }}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => permissions.openSystemSettings(),
+          }}
         />
       )}
       <ErrorHint text={save.error ? t('share.saveFailed') : undefined} />

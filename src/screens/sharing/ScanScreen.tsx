@@ -62,7 +62,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
             <Button
               icon="cog-outline"
               label={t('common.openSettings')}
-              onPress={permissions.openSystemSettings}
+              onPress={() => permissions.openSystemSettings()}
             />
           )}
           {pasteControls}
