@@ -1,5 +1,9 @@
-import { baseApi, invalidateList } from './baseApi';
+import { baseApi } from './baseApi';
 import type { MyReservation, Notice, Schemas } from './types';
+
+function invalidateReservations(_result: unknown, _error: unknown, argument: { listId: string }) {
+  return [{ type: 'List', id: argument.listId }, 'Lists', 'MyReservations', 'Notices'] as const;
+}
 
 export const reservationsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -8,14 +12,14 @@ export const reservationsApi = baseApi.injectEndpoints({
       { listId: string; itemId: string; data: Schemas['ReservationCreation'] }
     >({
       query: ({ itemId, data }) => ({ method: 'POST', url: `/items/${itemId}/reservations`, data }),
-      invalidatesTags: invalidateList,
+      invalidatesTags: invalidateReservations,
     }),
     deleteReservation: build.mutation<
       void,
       { listId: string; itemId: string; reservationId: string }
     >({
       query: ({ reservationId }) => ({ method: 'DELETE', url: `/reservations/${reservationId}` }),
-      invalidatesTags: invalidateList,
+      invalidatesTags: invalidateReservations,
     }),
     updateReservation: build.mutation<
       Schemas['Reservation'],

@@ -51,7 +51,7 @@ export function RefreshErrorBanner({ resource }: { resource: LoadOutcome }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const retry = useAsyncAction(async () => resource.refetch());
-  if (!resource.error || isOffline) {
+  if ((!resource.error && !retry.isPending) || isOffline) {
     return null;
   }
   return (

@@ -4,6 +4,7 @@ import type { Schemas } from '../api/types';
 import type { Unsubscribe } from '../device/types';
 import type { AppThunk } from '../store/createStore';
 import { evictList } from './cache/cacheListeners';
+import { showReminder } from './notificationThunks';
 
 const { invalidateTags } = baseApi.util;
 
@@ -12,7 +13,7 @@ export function refetchAllQueries() {
 }
 
 function handleLiveEvent({ type, listId, reminder }: Schemas['LiveEvent']): AppThunk {
-  return async (dispatch, _getState, { device }) => {
+  return async dispatch => {
     if (type === 'access_lost') {
       await dispatch(evictList(listId));
     } else if (type === 'reservations_changed') {
@@ -21,7 +22,7 @@ function handleLiveEvent({ type, listId, reminder }: Schemas['LiveEvent']): AppT
       dispatch(invalidateTags([...getListTags(listId)]));
     }
     if (reminder) {
-      await device.pushGateway.showNotification(reminder);
+      await dispatch(showReminder(reminder));
     }
   };
 }

@@ -21,7 +21,8 @@ export function endSession(reason: 'signedOut' | 'expired'): AppThunk {
     const tokenRemoval = sessionToken.clearToken();
     dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
-    await Promise.all([
+    // One failed step must not block sign-out or the launch. `restoreSession` removes a leftover token.
+    await Promise.allSettled([
       tokenRemoval,
       device.pushGateway.cancelAllNotifications(),
       Image.clearMemoryCache(),
@@ -30,10 +31,10 @@ export function endSession(reason: 'signedOut' | 'expired'): AppThunk {
   };
 }
 
-/** Loads the token at launch, and ends a session that has only its token or only its user. */
+/** Loads the token at launch, and ends a session that lacks its user or a readable token. */
 export function restoreSession(): AppThunk {
   return async (dispatch, getState, { sessionToken }) => {
-    const hasToken = (await sessionToken.loadToken()) !== null;
+    const hasToken = (await sessionToken.loadToken().catch(() => null)) !== null;
     const hasUser = getState().session.user !== null;
     if (hasToken !== hasUser) {
       await dispatch(endSession('expired'));

@@ -14,7 +14,12 @@ export interface Resource<Data> {
 }
 
 // Selecting only the error avoids a render at the start and end of each background refetch.
-const queryOptions = { selectFromResult: ({ error }: { error?: unknown }) => ({ error }) };
+// RTK Query keeps `error` during the next attempt, where it would report a failure on reconnecting.
+const queryOptions = {
+  selectFromResult: ({ error, isError }: { error?: unknown; isError: boolean }) => ({
+    error: isError ? error : undefined,
+  }),
+};
 
 function toResource<Data>(
   entry: CacheEntry<Data> | null | undefined,

@@ -1,11 +1,17 @@
-import { Component, type PropsWithChildren } from 'react';
+import { Component, useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/DeviceContext';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { StatusView } from '../StatusView';
 
 function CrashScreen({ onRestart }: { onRestart(): void }) {
   const { t } = useTranslation();
+  const { splashScreen } = useDevice();
+  // After a failure at launch, the navigator never gets to hide the splash screen.
+  useEffect(() => {
+    splashScreen.hideSplash();
+  }, [splashScreen]);
   return (
     <Screen>
       <StatusView

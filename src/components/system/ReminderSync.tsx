@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
 import { useGetRemindersQuery } from '../../api/accountApi';
-import { useDevice } from '../../device/DeviceContext';
-import { syncPushToken } from '../../features/notificationThunks';
+import { scheduleReminders, syncPushToken } from '../../features/notificationThunks';
 import { useCanSync } from '../../hooks/useCanSync';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 /** Mirrors the server's reminders into local notifications, which fire while the app is closed. */
 export function ReminderSync() {
-  const { pushGateway } = useDevice();
   const dispatch = useAppDispatch();
   const canSync = useCanSync();
   const reminders = useAppSelector(state => state.cache.reminders);
@@ -21,19 +19,9 @@ export function ReminderSync() {
 
   useEffect(() => {
     if (permission === 'granted') {
-      pushGateway.scheduleNotifications(
-        reminders
-          .filter(reminder => !reminder.isDue)
-          .map(({ id, listId, title, body, sendAt }) => ({
-            id,
-            listId,
-            title,
-            body,
-            timestamp: Date.parse(sendAt),
-          })),
-      );
+      dispatch(scheduleReminders(reminders));
     }
-  }, [permission, pushGateway, reminders]);
+  }, [dispatch, permission, reminders]);
 
   return null;
 }

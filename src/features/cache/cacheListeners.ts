@@ -27,9 +27,12 @@ function getCachedRoles(cache: CacheState) {
 
 function removeImagesAndNotifications(listId: string): AppThunk {
   return async (_dispatch, getState, { device }) => {
-    await device.pushGateway.cancelListNotifications(listId);
+    await Promise.allSettled([
+      device.pushGateway.cancelListNotifications(listId),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
     // expo-image cannot remove single images, so the other lists' images are fetched again.
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     const entries = Object.values(getState().cache.listDetails);
     await prefetchImages(entries.flatMap(entry => getThumbnailUrls(entry.data)));
   };
@@ -59,9 +62,14 @@ export function startCacheListeners(startListening: AppStartListening) {
   startListening({
     matcher: listsApi.endpoints.getLists.matchFulfilled,
     effect: (action, { dispatch, getOriginalState }) => {
+      const state = getOriginalState();
+      const { startedTimeStamp = 0 } = listsApi.endpoints.getLists.select()(state);
       const currentRoles = new Map(action.payload.map(list => [list.id, list.role]));
-      for (const [listId, cachedRole] of getCachedRoles(getOriginalState().cache)) {
-        if (currentRoles.get(listId) !== cachedRole) {
+      for (const [listId, cachedRole] of getCachedRoles(state.cache)) {
+        // A list that was joined or created during this request is missing from its response.
+        const isNewerThanResponse =
+          (state.cache.listDetails[listId]?.fetchedAt ?? 0) >= startedTimeStamp;
+        if (currentRoles.get(listId) !== cachedRole && !isNewerThanResponse) {
           dispatch(evictList(listId));
         }
       }

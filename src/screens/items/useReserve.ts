@@ -10,8 +10,11 @@ export function useReserve(item: Item) {
   const [createReservation] = useCreateReservationMutation();
   const runWithClientId = useClientId();
   return async function reserve(qty: number) {
-    await runWithClientId(id =>
-      createReservation({ listId: item.listId, itemId: item.id, data: { id, qty } }).unwrap(),
+    // Once the item shows a reservation whose response was lost, the next call is no retry of it.
+    const target = item.reservations.map(({ id }) => id).join();
+    await runWithClientId(
+      id => createReservation({ listId: item.listId, itemId: item.id, data: { id, qty } }).unwrap(),
+      target,
     );
     AccessibilityInfo.announceForAccessibility(
       t('item.reservedAnnouncement', { title: item.title }),
