@@ -12,7 +12,7 @@ function buildItem(access: Access, row: StoredItem, position: number): Schemas['
   const item = {
     ...fields,
     position,
-    thumbnailUrl: row.imageUrl,
+    thumbnailUrl: row.imageUrl?.replace('.jpg', '-thumbnail.jpg'),
     isAddedByMe: addedBy === user.id,
     reservedQty,
     isTaken: reservedQty >= row.quantity,

@@ -31,3 +31,8 @@ jest.mock('expo-crypto', () => {
         .digest(options?.encoding ?? 'hex'),
   };
 });
+
+// Testing Library would count an icon's hidden glyph as part of its control's name.
+jest.mock('@react-native-vector-icons/material-design-icons/static', () => ({
+  MaterialDesignIcons: () => null,
+}));

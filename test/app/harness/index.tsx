@@ -43,7 +43,9 @@ beforeEach(async () => {
 afterEach(async () => {
   await cleanup();
   await server.stop();
-  // The timers of the query cache and of toasts would keep the process alive.
+  // Responses that were already sent reach the closed app in the next turn of the event loop.
+  await new Promise(resolve => setImmediate(resolve));
+  // Left running, timers would keep the process alive and persist state into the next test.
   clearTimeouts();
 });
 

@@ -1,19 +1,23 @@
 /**
- * Returns a function that clears each timeout set since this call.
+ * Returns a function that clears each timeout and interval set since this call.
  * It avoids `jest.spyOn`, because Testing Library takes a mocked `setTimeout` for fake timers.
  */
 export function trackTimeouts(): () => void {
-  const originalSetTimeout = globalThis.setTimeout;
+  const { setTimeout, setInterval } = globalThis;
   const timeouts: NodeJS.Timeout[] = [];
-  globalThis.setTimeout = new Proxy(originalSetTimeout, {
+  const handler: ProxyHandler<typeof setTimeout> = {
     apply(target, thisValue, callArguments) {
       const timeout = Reflect.apply(target, thisValue, callArguments);
       timeouts.push(timeout);
       return timeout;
     },
+  };
+  Object.assign(globalThis, {
+    setTimeout: new Proxy(setTimeout, handler),
+    setInterval: new Proxy(setInterval, handler),
   });
   return () => {
-    globalThis.setTimeout = originalSetTimeout;
+    Object.assign(globalThis, { setTimeout, setInterval });
     timeouts.forEach(timeout => clearTimeout(timeout));
   };
 }
