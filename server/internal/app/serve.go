@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 )
 
@@ -18,6 +19,10 @@ const (
 	idleTimeout     = 3 * time.Minute
 	shutdownTimeout = 20 * time.Second
 	maxHeaderBytes  = 32 << 10
+	// heapBallastBytes gives the garbage collector a minimum heap. The live heap is a few MiB, so a
+	// busy server would otherwise collect every few dozen requests. Unlike a higher GOGC, the ballast
+	// does not multiply the memory of an image decode, and its untouched pages are never resident.
+	heapBallastBytes = 16 << 20
 )
 
 // ListenAndServe calls Serve with a TCP listener on address.
@@ -32,6 +37,8 @@ func (a *App) ListenAndServe(ctx context.Context, address string) error {
 // Serve answers requests on listener and runs the periodic jobs until ctx ends. It then waits up
 // to shutdownTimeout for the requests in flight.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+
 	scheduler, err := a.startScheduler()
 	if err != nil {
 		return err
