@@ -10,7 +10,7 @@ interface ArtProps {
   size: number;
 }
 
-export const Art = memo(function Art({ name, size }: ArtProps) {
+export const Art = memo(function ArtView({ name, size }: ArtProps) {
   return (
     <View aria-hidden>
       <SvgXml xml={artByName[name]} width={size} height={size} />

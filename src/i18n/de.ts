@@ -72,7 +72,7 @@ export const de: typeof en = {
     myself: 'Für mich',
   },
   signIn: {
-    headline: 'Das Richtige schenken.\nUnd nie mehr doppelt.',
+    headline: 'Richtig schenken.\nNie mehr doppelt.',
     email: 'E-Mail',
     emailPlaceholder: 'du@example.com',
     sendCode: 'Code senden',

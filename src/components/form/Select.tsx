@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { size, spacing, useColors } from '../../theme';
+import { radius, size, spacing, useColors } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import type { Option } from '../OptionList';
@@ -52,6 +52,7 @@ export function Select<Value extends string>({
   ...props
 }: PropsWithChildren<SelectProps<Value>>) {
   const sheet = useSheet();
+  const colors = useColors();
   const chevron = <Icon name="chevron-down" size={20} color="textSecondary" />;
 
   // The iOS picker is a tall wheel, so it goes in a sheet. Android's opens a dialog by itself.
@@ -68,21 +69,22 @@ export function Select<Value extends string>({
       </Touchable>
     );
   }
+  // The picker is covered rather than transparent, because TalkBack skips a view with no opacity.
   return (
-    <View style={props.style}>
-      <View aria-hidden style={styles.choice}>
-        {children}
-        {chevron}
-      </View>
+    <View style={[styles.clip, props.style]}>
       <Picker
         accessibilityLabel={props.label}
         prompt={props.label}
         selectedValue={props.value}
         onValueChange={newValue => props.onChange(newValue)}
-        style={styles.transparentPicker}
+        style={[styles.picker, { backgroundColor: colors.surface }]}
       >
         {renderPickerItems(props.options)}
       </Picker>
+      <View aria-hidden style={[styles.choice, styles.cover, { backgroundColor: colors.surface }]}>
+        {children}
+        {chevron}
+      </View>
     </View>
   );
 }
@@ -96,5 +98,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.xs,
   },
-  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  clip: { overflow: 'hidden', borderRadius: radius.control },
+  picker: { position: 'absolute', width: '100%', height: '100%', borderWidth: 0 },
+  cover: { pointerEvents: 'none' },
 });

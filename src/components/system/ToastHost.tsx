@@ -47,6 +47,7 @@ export function ToastHost() {
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     toast: {
+      alignSelf: 'stretch',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,

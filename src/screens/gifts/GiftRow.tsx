@@ -5,6 +5,7 @@ import type { ListSummary, Schemas } from '../../api/types';
 import { ItemThumbnail } from '../../components/ItemImage';
 import { Row } from '../../components/Row';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useIsCompact';
 
 interface GiftRowProps {
   list: Pick<ListSummary, 'id' | 'occasion'>;
@@ -17,12 +18,13 @@ export function GiftRow({ list, item, qty, trailing }: GiftRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const price = item.priceAmount && formatPrice(item.priceAmount, item.currency);
   const quantityText = price ? `${qty} × ${price}` : t('item.quantity', { qty });
   const details = [qty > 1 ? quantityText : price, item.isArchived && t('item.noLongerNeeded')];
   return (
     <Row
-      leading={<ItemThumbnail url={item.thumbnailUrl} occasion={list.occasion} />}
+      leading={!hasLargeText && <ItemThumbnail url={item.thumbnailUrl} occasion={list.occasion} />}
       title={item.title}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={trailing}

@@ -13,12 +13,16 @@ import { Touchable } from '../../components/Touchable';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useIsCompact';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme';
 import { isAvailable } from '../../utils/items';
 import { ItemBadges, ReservedByBadge } from './ItemBadges';
 import { ReleaseButton } from './ReleaseButton';
 import { useReserve } from './useReserve';
+
+// A longer price does not fit on one line of a narrow card.
+const MAX_LARGE_PRICE_LENGTH = 13;
 
 interface ItemCardProps {
   item: Item;
@@ -51,9 +55,11 @@ function GuestAction({ item }: { item: Item }) {
   );
 }
 
-export const ItemCard = memo(function ItemCard({ item, occasion, isHost }: ItemCardProps) {
+export const ItemCard = memo(function ItemCardView({ item, occasion, isHost }: ItemCardProps) {
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
+  const hasLargeText = useHasLargeText();
+  const price = item.priceAmount && formatPrice(item.priceAmount, item.currency);
   const hasReservations = item.reservations.length > 0;
   const isDimmed = item.isArchived || (!isHost && item.isTaken && !hasReservations);
 
@@ -68,14 +74,16 @@ export const ItemCard = memo(function ItemCard({ item, occasion, isHost }: ItemC
           occasion={occasion}
           artSize={80}
           isDimmed={isDimmed}
-          style={styles.image}
+          style={[styles.image, hasLargeText && styles.fullWidthImage]}
         />
         <View style={styles.text}>
           <AppText variant="cardTitle" numberOfLines={2} android_hyphenationFrequency="normal">
             {item.title}
           </AppText>
-          {item.priceAmount ? (
-            <AppText variant="bodyStrong">{formatPrice(item.priceAmount, item.currency)}</AppText>
+          {price ? (
+            <AppText variant={price.length > MAX_LARGE_PRICE_LENGTH ? 'badge' : 'bodyStrong'}>
+              {price}
+            </AppText>
           ) : null}
         </View>
         <View style={styles.badges}>
@@ -97,6 +105,7 @@ export const ItemCard = memo(function ItemCard({ item, occasion, isHost }: ItemC
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   image: { height: 132, padding: 10 },
+  fullWidthImage: { height: 220 },
   badges: {
     position: 'absolute',
     top: spacing.sm,
