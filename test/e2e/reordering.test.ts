@@ -3,23 +3,22 @@ import { arrangeSharedList } from '../support/scenarios';
 import { getText, openList, pressButton, pressSheetButton } from './harness/actions';
 import { expect, test } from './harness/fixtures';
 
-const LONG_PRESS_DURATION_MS = 600;
 const MOVE_STEP_COUNT = 12;
 
-async function getCenter(page: Page, title: string) {
-  await getText(page, title).hover();
-  const { x, y, width, height } = await getText(page, title).evaluate(element =>
-    element.getBoundingClientRect().toJSON(),
-  );
-  return { x: x + width / 2, y: y + height / 2 };
+function getBounds(page: Page, title: string): Promise<DOMRect> {
+  return getText(page, title).evaluate(element => element.getBoundingClientRect().toJSON());
 }
 
 async function dragRow(page: Page, title: string, targetTitle: string) {
-  const target = await getCenter(page, targetTitle);
-  const start = await getCenter(page, title);
+  await getText(page, title).hover();
+  const start = await getBounds(page, title);
+  const target = await getBounds(page, targetTitle);
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
-  await page.mouse.move(start.x, target.y, { steps: MOVE_STEP_COUNT });
+  // The row grows once the long press has lifted it.
+  await expect.poll(async () => (await getBounds(page, title)).width).toBeGreaterThan(start.width);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, {
+    steps: MOVE_STEP_COUNT,
+  });
   await page.mouse.up();
 }
 
