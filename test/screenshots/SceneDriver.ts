@@ -95,7 +95,9 @@ export class SceneDriver {
 
   /** Leaves the requests for `url` unanswered. */
   async stallRequests(url: string) {
-    await this.page.route(url, route => void this.pendingRequests.delete(route.request()));
+    await this.page.route(url, route => {
+      this.pendingRequests.delete(route.request());
+    });
   }
 
   async failRequests(url: string) {

@@ -15,7 +15,7 @@ export const sharingScenes: Scenes = {
     await app.pressInSheet('share.save');
     await app.capture('share-save');
     await app.page.evaluate(() => {
-      window.previewDevice.photoLibrary.saveImage = async () => 'denied';
+      Object.assign(window.previewDevice.photoLibrary, { saveImage: async () => 'denied' });
     });
     await app.pressInSheet('share.saveConfirm');
     await app.page.getByText(app.t('share.saveDenied')).waitFor();
