@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import deviceStateV1 from '../test/app/deviceStateV1.json';
 import { screen, waitFor } from '@testing-library/react-native';
 import { api, device, renderApp, setOnline } from '../test/app/harness';
-import { expectText, findButton, openList, pressButtons, readStorage } from '../test/app/steps';
+import { expectText, findButton, pressButtons, readStorage } from '../test/app/steps';
 import { arrangeSharedList } from '../test/support/scenarios';
 
 /** Stores the slices as redux-persist does: each field as JSON inside a JSON object. */
@@ -24,7 +24,7 @@ describe('the stored state of version 1', () => {
   it('opens its list', async () => {
     await renderApp();
 
-    await openList();
+    await pressButtons(/From Lena/);
 
     await expectText('See you in the garden!');
     await expectText('€42.50');
@@ -59,6 +59,16 @@ describe('launch', () => {
   it('clears the cache and shows sign-in when the token cannot be read', async () => {
     await storeDeviceState(deviceStateV1);
     device.tokenStore.readToken.mockRejectedValue(new Error('The keychain is unavailable'));
+
+    await renderApp();
+
+    await findButton('Send me a code');
+    await waitFor(async () => expect(await readStorage()).not.toContain('Teapot'));
+  });
+
+  it('clears a cache that an interrupted sign-out left behind', async () => {
+    await storeDeviceState({ 'persist:cache': deviceStateV1['persist:cache'] });
+    await device.tokenStore.clearToken();
 
     await renderApp();
 

@@ -10,6 +10,8 @@ export const listsApi = baseApi.injectEndpoints({
     getList: build.query<ListDetail, string>({
       query: listId => ({ url: `/lists/${listId}` }),
       providesTags: (_result, _error, listId) => [{ type: 'List', id: listId }],
+      // Screens read the cache slice, which does its own structural sharing.
+      structuralSharing: false,
     }),
     createList: build.mutation<ListDetail, Schemas['ListCreation']>({
       query: data => ({ method: 'POST', url: '/lists', data }),

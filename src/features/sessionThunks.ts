@@ -35,8 +35,12 @@ export function endSession(reason: 'signedOut' | 'expired'): AppThunk {
 export function restoreSession(): AppThunk {
   return async (dispatch, getState, { sessionToken }) => {
     const hasToken = (await sessionToken.loadToken().catch(() => null)) !== null;
-    const hasUser = getState().session.user !== null;
-    if (hasToken !== hasUser) {
+    const { session, cache } = getState();
+    const hasUser = session.user !== null;
+    // The cache is written last, so it outlives a sign-out that the app's termination interrupts.
+    const hasOrphanedCache =
+      !hasUser && (cache.lists !== null || Object.keys(cache.listDetails).length > 0);
+    if (hasToken !== hasUser || hasOrphanedCache) {
       await dispatch(endSession('expired'));
     }
   };

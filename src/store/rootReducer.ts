@@ -14,6 +14,9 @@ import { sessionSlice } from '../features/sessionSlice';
 // With `timeout: 0`, slow storage is awaited instead of being overwritten with the initial state.
 const persistOptions = { storage: AsyncStorage, version: 1, timeout: 0 };
 
+// Each write stores the whole cache, so the responses of one round of refetches share a write.
+const CACHE_THROTTLE_MS = 100;
+
 /** Each slice has its own storage key, so that a large cache cannot affect the session. */
 export function createRootReducer() {
   const listDetailsLimit = createTransform(limitListDetails, entries => entries, {
@@ -32,7 +35,12 @@ export function createRootReducer() {
       pendingLinkSlice.reducer,
     ),
     cache: persistReducer<CacheState>(
-      { ...persistOptions, key: 'cache', transforms: [listDetailsLimit] },
+      {
+        ...persistOptions,
+        key: 'cache',
+        throttle: CACHE_THROTTLE_MS,
+        transforms: [listDetailsLimit],
+      },
       cacheSlice.reducer,
     ),
   });

@@ -85,6 +85,7 @@ export async function readStorage(): Promise<string> {
   return (await Promise.all(keys.map(key => AsyncStorage.getItem(key)))).join();
 }
 
+/** The app persists its state shortly after it renders. Call this before `restartApp`. */
 export async function waitUntilStored(text: string | undefined) {
   await waitFor(async () => expect(await readStorage()).toContain(text));
 }

@@ -5,6 +5,10 @@ import { countLoadedImages, getButton, getCard, getText, openList } from './harn
 import { expect, test } from './harness/fixtures';
 
 async function restartOffline(page: Page) {
+  // The app stores its cache shortly after it renders.
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('persist:cache')))
+    .toContain('Teapot');
   await page.goto('about:blank');
   await page.context().setOffline(true);
   await page.goto('/');

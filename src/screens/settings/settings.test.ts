@@ -10,6 +10,7 @@ import {
   pressButtons,
   pressControl,
   readStorage,
+  signInByEmail,
   waitUntilStored,
 } from '../../../test/app/steps';
 import { arrangeSharedList } from '../../../test/support/scenarios';
@@ -67,6 +68,7 @@ describe('sign-out', () => {
   it('does not store a response that arrives afterwards', async () => {
     const { host } = await arrangeSharedList(api);
     const jonas = await api.signIn('Jonas');
+    await jonas.createList({ name: 'Moving in' });
     await renderApp(host);
     await screen.findByText('Birthday 40');
     const heldResponse = holdNextResponse('GET', /^\/lists\/.+/);
@@ -77,9 +79,8 @@ describe('sign-out', () => {
 
     deliverResponse();
 
-    await enterText('Email', jonas.email);
-    await pressButtons('Send me a code');
-    await waitUntilStored(jonas.email);
+    await signInByEmail(jonas.email);
+    await waitUntilStored('Moving in');
     expect(await readStorage()).not.toContain('Teapot');
   });
 });

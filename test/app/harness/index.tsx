@@ -4,7 +4,7 @@ import NetInfo, {
   type NetInfoChangeHandler,
   type NetInfoState,
 } from '@react-native-community/netinfo';
-import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, configure, render, screen } from '@testing-library/react-native';
 import type { ApiUser } from '../../../dev/ApiUser';
 import { App } from '../../../src/App';
 import { startMemoryServer, type MemoryServer } from '../../memoryServer';
@@ -57,11 +57,6 @@ export async function renderApp(user?: ApiUser) {
     await device.tokenStore.writeToken(user.session.token);
   }
   await render(<App device={device} serverUrl={server.url} />);
-}
-
-/** The app persists its cache shortly after it renders. Call this before `restartApp`. */
-export function waitUntilCached(text: string) {
-  return waitFor(async () => expect(await AsyncStorage.getItem('persist:cache')).toContain(text));
 }
 
 /** Closes the app and launches it again with what it has stored. */
