@@ -10,6 +10,7 @@ import (
 	"image/jpeg"
 	"io"
 	"slices"
+	"time"
 
 	"github.com/disintegration/imaging"
 	_ "golang.org/x/image/webp" // Registers the WebP decoder.
@@ -21,7 +22,12 @@ const (
 	gridSideLength   = 540
 )
 
-const jpegQuality = 85
+const (
+	jpegQuality          = 85
+	maxConcurrentDecodes = 8
+	// conversionTimeout keeps one file from occupying the decoders. An upload has no request timeout.
+	conversionTimeout = 30 * time.Second
+)
 
 // acceptedFormats leaves out BMP and TIFF, whose decoders package imaging also registers.
 var acceptedFormats = []string{"jpeg", "png", "webp", "gif"}
@@ -31,18 +37,23 @@ type encodedImage struct {
 	grid   []byte
 }
 
-// convertImage returns data as upright, opaque JPEGs. Only pixels are copied, so no metadata survives.
-func (s *Store) convertImage(ctx context.Context, data []byte) (encodedImage, error) {
-	pixelCount, err := readPixelCount(data)
+// convertImage returns file as upright, opaque JPEGs. Only pixels are copied, so no metadata survives.
+func (s *Store) convertImage(ctx context.Context, file io.ReaderAt) (encodedImage, error) {
+	pixelCount, err := readPixelCount(io.NewSectionReader(file, 0, MaxBytes))
 	if err != nil {
 		return encodedImage{}, err
 	}
-	if err := s.decodedPixels.Acquire(ctx, pixelCount); err != nil {
+	ctx, cancel := context.WithTimeout(ctx, conversionTimeout)
+	defer cancel()
+
+	// A decoder can hold the whole file in memory however few pixels it has.
+	weight := max(pixelCount, MaxPixelCount/maxConcurrentDecodes)
+	if err := s.decodedPixels.Acquire(ctx, weight); err != nil {
 		return encodedImage{}, fmt.Errorf("wait for image decoder: %w", err)
 	}
-	defer s.decodedPixels.Release(pixelCount)
+	defer s.decodedPixels.Release(weight)
 
-	source, err := imaging.Decode(contextReader{ctx, bytes.NewReader(data)}, imaging.AutoOrientation(true))
+	source, err := imaging.Decode(contextReader{ctx, io.NewSectionReader(file, 0, MaxBytes)}, imaging.AutoOrientation(true))
 	if ctx.Err() != nil {
 		return encodedImage{}, fmt.Errorf("decode image: %w", ctx.Err())
 	}
@@ -61,8 +72,8 @@ func (s *Store) convertImage(ctx context.Context, data []byte) (encodedImage, er
 }
 
 // readPixelCount checks format and dimensions from the header, before any pixel is allocated.
-func readPixelCount(data []byte) (int64, error) {
-	config, format, err := image.DecodeConfig(bytes.NewReader(data))
+func readPixelCount(file io.Reader) (int64, error) {
+	config, format, err := image.DecodeConfig(file)
 	if err != nil || !slices.Contains(acceptedFormats, format) {
 		return 0, ErrUnsupported
 	}

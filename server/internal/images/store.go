@@ -82,14 +82,21 @@ func NewStore(db *gorm.DB, now clock.Func, config Config) (*Store, error) {
 
 // Save re-encodes source in both sizes and returns the name of the new image.
 func (s *Store) Save(ctx context.Context, uploaderID string, source io.Reader) (string, error) {
-	data, err := io.ReadAll(io.LimitReader(source, MaxBytes+1))
+	file, err := s.createTemporaryFile()
 	if err != nil {
-		return "", fmt.Errorf("read image: %w", err)
+		return "", convertDiskError(err)
 	}
-	if len(data) > MaxBytes {
+	defer file.Close()
+
+	// Any number of uploads can be arriving slowly at once, so they are buffered on disk.
+	byteCount, err := io.Copy(file, io.LimitReader(source, MaxBytes+1))
+	if err != nil {
+		return "", convertDiskError(fmt.Errorf("buffer image: %w", err))
+	}
+	if byteCount > MaxBytes {
 		return "", ErrTooLarge
 	}
-	encoded, err := s.convertImage(ctx, data)
+	encoded, err := s.convertImage(ctx, file)
 	if err != nil {
 		return "", err
 	}
@@ -105,11 +112,28 @@ func (s *Store) Save(ctx context.Context, uploaderID string, source io.Reader) (
 	return row.Name, nil
 }
 
+// createTemporaryFile returns an open file without a name, so that not even a crash leaves an
+// original with its metadata behind.
+func (s *Store) createTemporaryFile() (*os.File, error) {
+	file, err := os.CreateTemp(s.directory, "upload-")
+	if err != nil {
+		return nil, err
+	}
+	if err := os.Remove(file.Name()); err != nil {
+		return nil, errors.Join(err, file.Close())
+	}
+	return file, nil
+}
+
 func (s *Store) writeFiles(name string, encoded encodedImage) error {
-	err := errors.Join(
+	return convertDiskError(errors.Join(
 		s.writeFile(filepath.Join(s.directory, name+detailSuffix), encoded.detail, 0o640),
 		s.writeFile(filepath.Join(s.directory, name+gridSuffix), encoded.grid, 0o640),
-	)
+	))
+}
+
+// convertDiskError returns ErrStorageFull if err reports a full disk or quota, and otherwise err.
+func convertDiskError(err error) error {
 	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) {
 		return ErrStorageFull
 	}
