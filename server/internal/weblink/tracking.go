@@ -16,6 +16,8 @@ var clickIDParameters = []string{
 func removeTrackingParameters(rawQuery string) string {
 	parameters := slices.DeleteFunc(strings.Split(rawQuery, "&"), func(parameter string) bool {
 		name, _, _ := strings.Cut(strings.ToLower(parameter), "=")
+		// Otherwise each name that trimPunctuation exposes would cost Extract another pass.
+		name = strings.TrimRight(name, sentencePunctuation+")]")
 		return parameter == "" || strings.HasPrefix(name, "utm_") || slices.Contains(clickIDParameters, name)
 	})
 	return strings.Join(parameters, "&")

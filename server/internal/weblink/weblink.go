@@ -77,16 +77,20 @@ func findLink(text string) string {
 	return ""
 }
 
-// trimPunctuation removes the punctuation of the surrounding sentence. A closing bracket stays
-// when the link also contains its opening bracket.
+// trimPunctuation removes the punctuation of the surrounding sentence, and a dangling "&". A closing
+// bracket stays when the link also contains its opening bracket.
 func trimPunctuation(link string) string {
-	link = strings.TrimRight(link, sentencePunctuation)
-	for opening, closing := range map[string]string{"(": ")", "[": "]"} {
-		if strings.Count(link, closing) > strings.Count(link, opening) {
-			link = strings.TrimSuffix(link, closing)
-		}
+	unmatchedCounts := map[rune]int{
+		')': strings.Count(link, ")") - strings.Count(link, "("),
+		']': strings.Count(link, "]") - strings.Count(link, "["),
 	}
-	return link
+	return strings.TrimRightFunc(link, func(character rune) bool {
+		if unmatchedCounts[character] > 0 {
+			unmatchedCounts[character]--
+			return true
+		}
+		return character == '&' || strings.ContainsRune(sentencePunctuation, character)
+	})
 }
 
 // normalizeLink works on the text because url.URL.String would re-encode the user's path.

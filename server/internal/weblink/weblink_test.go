@@ -67,6 +67,22 @@ func TestExtract_RejectsLinkAboveMaxLength(t *testing.T) {
 	assert.ErrorIs(t, err, weblink.ErrTooLong)
 }
 
+// Every pass over the link allocates, so the allocation count bounds the passes without a timing.
+func TestExtract_RemovesRepeatedSuffixInFewPasses(t *testing.T) {
+	const link, repeatCount = "https://shop.example/p?size=m", 500
+	for _, suffix := range []string{")", ").", "])", "&.", "&gclid."} {
+		t.Run(suffix, func(t *testing.T) {
+			text := link + strings.Repeat(suffix, repeatCount)
+			var extracted string
+
+			allocationCount := testing.AllocsPerRun(1, func() { extracted, _ = weblink.Extract(text) })
+
+			assert.Equal(t, link, extracted)
+			assert.Less(t, int(allocationCount), repeatCount)
+		})
+	}
+}
+
 func FuzzExtract_IsIdempotent(f *testing.F) {
 	for _, testCase := range linkCases {
 		f.Add(testCase.text)
