@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"math"
+	"net/netip"
 	"os"
 	"os/signal"
 	"syscall"
@@ -82,7 +83,8 @@ func newDependencies(settings config.Config, previewURL string, standIns *standI
 		return standIns.push
 	}
 	dependencies.OAuthRedirectURIs = append(dependencies.OAuthRedirectURIs, previewURL+"/auth-callback")
-	dependencies.Unfurl.IsAddressAllowed = unfurl.IsPublicOrLoopback
+	// The demo shop runs on the loopback interface.
+	dependencies.Unfurl.IsAddressAllowed = func(address netip.Addr) bool { return unfurl.IsPublic(address) || address.IsLoopback() }
 	dependencies.AppLinkPrefix = previewURL + "/"
 
 	// Test logins sign in repeatedly, all from one address.

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"flag"
 	"fmt"
+	"io"
 	"net/url"
 	"os"
 
@@ -35,7 +36,11 @@ func printProduct(link, contentType string) error {
 	if err != nil || !pageURL.IsAbs() {
 		return fmt.Errorf("-url must be an absolute URL, got %q", link)
 	}
-	extracted, err := product.Extract(os.Stdin, contentType, pageURL)
+	body, err := io.ReadAll(os.Stdin)
+	if err != nil {
+		return fmt.Errorf("read standard input: %w", err)
+	}
+	extracted, err := product.Extract(body, contentType, pageURL)
 	if err != nil {
 		return err
 	}

@@ -48,8 +48,3 @@ func unwrapIPv4(address netip.Addr) netip.Addr {
 	}
 	return address.Unmap()
 }
-
-// IsPublicOrLoopback also admits this machine, for a shop that runs next to a development server.
-func IsPublicOrLoopback(address netip.Addr) bool {
-	return IsPublic(address) || address.IsLoopback()
-}

@@ -21,8 +21,6 @@ import (
 	"wishbow/server/internal/unfurl"
 )
 
-const shortTimeout = time.Second
-
 func withAddressRule(isAllowed func(netip.Addr) bool) apptest.Option {
 	return func(_ *config.Config, dependencies *app.Dependencies) {
 		dependencies.Unfurl.IsAddressAllowed = isAllowed
@@ -85,15 +83,16 @@ func TestDetectLink_FollowsAtMostTenRedirects(t *testing.T) {
 func TestDetectLink_ReturnsOnlyLinkWhenShopNeverAnswers(t *testing.T) {
 	link := startShop(t, routes{"/kettle": serveThenStall("")}) + "/kettle"
 
-	details := detectLink(apptest.NewServer(t, withTimeout(shortTimeout)).SignIn("Anna"), link)
+	details := detectLink(apptest.NewServer(t, withTimeout(time.Second)).SignIn("Anna"), link)
 
 	assert.Equal(t, api.LinkDetails{SourceURL: link}, details)
 }
 
 func TestDetectLink_ReturnsHeadOfPageThatStalls(t *testing.T) {
+	t.Parallel()
 	shopURL := startShop(t, routes{"/kettle": serveThenStall(productHead + "</head>")})
 
-	details := detectLink(apptest.NewServer(t, withTimeout(3*shortTimeout)).SignIn("Anna"), shopURL+"/kettle")
+	details := detectLink(apptest.NewServer(t).SignIn("Anna"), shopURL+"/kettle")
 
 	assert.Equal(t, "Kettle", details.Title)
 	assert.Equal(t, "24.99", details.PriceAmount)
@@ -101,9 +100,10 @@ func TestDetectLink_ReturnsHeadOfPageThatStalls(t *testing.T) {
 }
 
 func TestDetectLink_IgnoresPriceThatIsCutOff(t *testing.T) {
+	t.Parallel()
 	shopURL := startShop(t, routes{"/kettle": serveThenStall(`<h1>Kettle</h1><p class="price">£1`)})
 
-	details := detectLink(apptest.NewServer(t, withTimeout(2*shortTimeout)).SignIn("Anna"), shopURL+"/kettle")
+	details := detectLink(apptest.NewServer(t).SignIn("Anna"), shopURL+"/kettle")
 
 	assert.Equal(t, "Kettle", details.Title)
 	assert.Empty(t, details.PriceAmount)
@@ -131,7 +131,8 @@ func TestDetectLink_RefusesPageAboveSizeLimit(t *testing.T) {
 }
 
 func TestDetectLink_KeepsTitleAndPriceWhenImageFails(t *testing.T) {
-	anna := apptest.NewServer(t, withTimeout(2*shortTimeout)).SignIn("Anna")
+	t.Parallel()
+	anna := apptest.NewServer(t).SignIn("Anna")
 	photo := apptest.EncodePNG(t, 40, 30, color.Black)
 	for name, handler := range map[string]http.HandlerFunc{
 		"missing":    http.NotFound,

@@ -2,7 +2,6 @@
 package unfurl
 
 import (
-	"bytes"
 	"cmp"
 	"context"
 	"io"
@@ -111,7 +110,7 @@ func (s *Service) extractProduct(ctx context.Context, page fetchedPage) (product
 		return product.Product{}, err
 	}
 	defer s.extractions.Release(1)
-	return product.Extract(bytes.NewReader(page.body), page.contentType, page.url)
+	return product.Extract(page.body, page.contentType, page.url)
 }
 
 // UploadImage stores a photo that the user took or chose.

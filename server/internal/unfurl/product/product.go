@@ -2,11 +2,7 @@
 package product
 
 import (
-	"fmt"
-	"io"
 	"net/url"
-
-	"golang.org/x/net/html/charset"
 
 	"wishbow/server/internal/unfurl/dom"
 	"wishbow/server/internal/unfurl/money"
@@ -42,12 +38,8 @@ type evidence struct {
 var metadataSources = []func(*page) evidence{readVariationForm, readJSONLD, readMicrodata, readMetaTags}
 
 // Extract reads the product from body, the HTML that pageURL answered with contentType.
-func Extract(body io.Reader, contentType string, pageURL *url.URL) (Product, error) {
-	text, err := charset.NewReader(body, contentType)
-	if err != nil {
-		return Product{}, fmt.Errorf("decode page with content type %q: %w", contentType, err)
-	}
-	root, err := dom.Parse(text)
+func Extract(body []byte, contentType string, pageURL *url.URL) (Product, error) {
+	root, err := dom.Parse(decodeBody(body, contentType))
 	if err != nil {
 		return Product{}, err
 	}

@@ -27,7 +27,7 @@ func extractProduct(t testing.TB, link, html string) product.Product {
 	require.NoError(t, err)
 	pageURL, err = pageURL.Parse(link)
 	require.NoError(t, err)
-	extracted, err := product.Extract(strings.NewReader(html), utf8HTML, pageURL)
+	extracted, err := product.Extract([]byte(html), utf8HTML, pageURL)
 	require.NoError(t, err)
 	return extracted
 }
@@ -83,13 +83,16 @@ func TestExtract_ReadsProductNamedLikeBlockPage(t *testing.T) {
 
 func TestExtract_DecodesCharacterSet(t *testing.T) {
 	const latin1Title = "<title>K\xfchlbox Gr\xf6\xdfe L</title>"
+	asciiPrefix := strings.Repeat("<!-- comment -->", 100)
 	for name, page := range map[string]struct{ contentType, html string }{
 		"ISO-8859-1 in the header":   {"text/html; charset=ISO-8859-1", latin1Title},
 		"ISO-8859-1 in a meta tag":   {"text/html", `<meta charset="iso-8859-1">` + latin1Title},
+		"undeclared ISO-8859-1":      {"text/html", asciiPrefix + latin1Title},
+		"undeclared UTF-8":           {"text/html", asciiPrefix + "<title>Kühlbox Größe L</title>"},
 		"header contradicts the tag": {utf8HTML, `<meta charset="iso-8859-1"><title>Kühlbox Größe L</title>`},
 	} {
 		t.Run(name, func(t *testing.T) {
-			extracted, err := product.Extract(strings.NewReader(page.html), page.contentType, &url.URL{Host: "shop.example"})
+			extracted, err := product.Extract([]byte(page.html), page.contentType, &url.URL{Host: "shop.example"})
 
 			require.NoError(t, err)
 			assert.Equal(t, "Kühlbox Größe L", extracted.Title)
