@@ -96,7 +96,7 @@ func (a *App) initialize(ctx context.Context, settings config.Config, dependenci
 	if a.Services, err = newServices(a.DB, settings, dependencies); err != nil {
 		return err
 	}
-	if a.Router, err = httpapi.NewRouter(httpapi.NewHandlers(a.Services), settings.TrustedProxies, a.logger); err != nil {
+	if a.Router, err = httpapi.NewRouter(a.Services, settings.TrustedProxies, a.logger); err != nil {
 		return err
 	}
 	a.Router.Match([]string{http.MethodGet, http.MethodHead}, images.RoutePrefix+"*", echo.WrapHandler(a.Services.Images))

@@ -66,16 +66,6 @@ func newClientAfterDatabaseLoss(t *testing.T) *apptest.Client {
 	}).SignIn("Anna")
 }
 
-func TestHealthRoutes_AnswerGetAndHead(t *testing.T) {
-	t.Parallel()
-	client := apptest.NewServer(t).NewClient()
-
-	for _, path := range []string{"/healthz", "/readyz"} {
-		client.Get(path).RequireStatus(http.StatusNoContent)
-		client.Send(http.MethodHead, path, nil).RequireStatus(http.StatusNoContent)
-	}
-}
-
 func TestDatabaseOutage_FailsReadinessButNotLiveness(t *testing.T) {
 	t.Parallel()
 	client := newClientAfterDatabaseLoss(t)

@@ -1,11 +1,7 @@
 package app_test
 
 import (
-	"bytes"
-	"fmt"
-	"image"
-	"image/png"
-	"mime/multipart"
+	"image/color"
 	"net/http"
 	"net/url"
 	"strings"
@@ -29,53 +25,25 @@ type requestFixture struct {
 	idsByPathPrefix map[string]string
 }
 
-func encodePNG(t *testing.T) []byte {
-	t.Helper()
-	var encoded bytes.Buffer
-	require.NoError(t, png.Encode(&encoded, image.NewRGBA(image.Rect(0, 0, 8, 8))))
-	return encoded.Bytes()
-}
-
-func encodeMultipart(t *testing.T, fieldName string, content []byte) (contentType string, body []byte) {
-	t.Helper()
-	var buffer bytes.Buffer
-	writer := multipart.NewWriter(&buffer)
-	part, err := writer.CreateFormFile(fieldName, "photo.png")
-	require.NoError(t, err)
-	_, err = part.Write(content)
-	require.NoError(t, err)
-	require.NoError(t, writer.Close())
-	return writer.FormDataContentType(), buffer.Bytes()
-}
-
 func newRequestFixture(t *testing.T, server *apptest.Server, shopURL string) requestFixture {
 	t.Helper()
 	suffix := uuid.NewString()
 	owner, guest, nonMember := server.SignIn("owner"+suffix), server.SignIn("guest"+suffix), server.SignIn("other"+suffix)
 
-	list := apptest.Decode[api.ListDetail](
-		owner.Post("/lists", apptest.Object{"name": "Wedding", "occasion": "wedding", "eventDate": "2031-06-01"}), http.StatusCreated)
-	listPath := "/lists/" + list.ID
-	contentType, body := encodeMultipart(t, "file", encodePNG(t))
-	photo := apptest.Decode[api.Image](owner.SendRaw(http.MethodPost, "/images", contentType, body), http.StatusCreated)
-	item := apptest.Decode[api.Item](owner.Post(listPath+"/items", apptest.Object{"title": "Cups", "quantity": 99}), http.StatusCreated)
-	otherItem := apptest.Decode[api.Item](
-		owner.Post(listPath+"/items", apptest.Object{"title": "Teapot", "imageUrl": photo.ImageURL}), http.StatusCreated)
-	invite := apptest.Decode[api.Invite](owner.Post(listPath+"/invites", nil), http.StatusCreated)
-
-	guest.Get("/join/" + *list.ShareToken).RequireStatus(http.StatusOK)
-	reservation := apptest.Decode[api.Reservation](guest.Post("/items/"+item.ID+"/reservations", apptest.Object{"qty": 1}), http.StatusCreated)
+	list := owner.CreateList(apptest.Object{"eventDate": "2031-06-01"})
+	photo := owner.UploadImage(apptest.EncodePNG(t, 8, 8, color.Black))
+	item := owner.CreateItem(list.ID, apptest.Object{"title": "Cups", "quantity": 99})
+	otherItem := owner.CreateItem(list.ID, apptest.Object{"title": "Teapot", "imageUrl": photo.ImageURL})
+	invite := owner.CreateInvite(list.ID)
+	guest.JoinList(list)
+	reservation := guest.ReserveItem(item, 1)
 	owner.Patch("/items/"+item.ID, apptest.Object{"title": "Mugs"}).RequireStatus(http.StatusOK)
 	notices := apptest.Decode[[]api.Notice](guest.Get("/me/notices"), http.StatusOK)
 	require.NotEmpty(t, notices)
 
 	email := "new" + suffix + "@example.com"
 	challengeID := server.NewClient().RequestCode(email)
-	codeVerifier := oauth2.GenerateVerifier()
-	providerID := server.Config.OIDCProviders[0].ID
-	startQuery := url.Values{"codeChallenge": {oauth2.S256ChallengeFromVerifier(codeVerifier)}, "redirectUri": {auth.AppRedirectURI}}
-	authorizationURL, err := url.Parse(
-		owner.Get(fmt.Sprintf("/auth/oauth/%s/start?%s", providerID, startQuery.Encode())).Header.Get("Location"))
+	authorizationURL, err := url.Parse(owner.StartOAuth(auth.AppRedirectURI).Header.Get("Location"))
 	require.NoError(t, err)
 
 	return requestFixture{
@@ -86,15 +54,15 @@ func newRequestFixture(t *testing.T, server *apptest.Server, shopURL string) req
 			"afterItemId":    otherItem.ID,
 			"challengeId":    challengeID,
 			"code":           server.Mailbox.GetLastCode(email),
-			"codeChallenge":  startQuery.Get("codeChallenge"),
-			"codeVerifier":   codeVerifier,
+			"codeChallenge":  oauth2.S256ChallengeFromVerifier(apptest.CodeVerifier),
+			"codeVerifier":   apptest.CodeVerifier,
 			"currency":       "EUR",
 			"email":          email,
 			"eventDate":      "2031-07-01",
 			"imageUrl":       photo.ImageURL,
 			"listId":         list.ID,
 			"priceAmount":    "12.50",
-			"provider":       providerID,
+			"provider":       server.Config.OIDCProviders[0].ID,
 			"redirectUri":    auth.AppRedirectURI,
 			"reservationIds": []any{reservation.ID},
 			"shareToken":     *list.ShareToken,

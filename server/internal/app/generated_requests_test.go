@@ -3,6 +3,7 @@ package app_test
 import (
 	"encoding/json"
 	"fmt"
+	"image/color"
 	"maps"
 	"math/rand/v2"
 	"net/http"
@@ -19,10 +20,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"wishbow/server/api"
-	"wishbow/server/internal/app"
 	"wishbow/server/internal/apptest"
-	"wishbow/server/internal/auth/oidctest"
-	"wishbow/server/internal/config"
 )
 
 const (
@@ -61,17 +59,13 @@ func TestGeneratedRequests_NeverGetServerError(t *testing.T) {
 		fmt.Fprint(w, `<html><meta property="og:title" content="Teapot"></html>`)
 	}))
 	t.Cleanup(shop.Close)
-	provider, err := oidctest.Start("standard", "Standard")
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, provider.Close()) })
+	provider := apptest.StartStandardProvider(t)
 
 	for path, pathItem := range spec.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			t.Run(operation.OperationID, func(t *testing.T) {
 				t.Parallel()
-				server := apptest.NewServer(t, func(settings *config.Config, _ *app.Dependencies) {
-					settings.OIDCProviders = []config.OIDCProvider{provider.Settings}
-				})
+				server := apptest.NewServer(t, apptest.WithProviders(provider.Settings))
 				generator := newRequestGenerator(t, path, pathItem, operation)
 				successCount := generator.sendRequests(method, server, shop.URL)
 				if !slices.Contains(operationsWithoutSuccess, method+" "+path) {
@@ -173,11 +167,11 @@ func (g *requestGenerator) generateFieldRequests() []generatedRequest {
 }
 
 func (g *requestGenerator) generateUploads() []generatedRequest {
-	photo := encodePNG(g.t)
+	photo := apptest.EncodePNG(g.t, 8, 8, color.Black)
 	var requests []generatedRequest
 	for _, fieldName := range []string{"file", "other"} {
 		for _, content := range [][]byte{photo, photo[:len(photo)/2], nil, []byte("\x00🎁")} {
-			contentType, body := encodeMultipart(g.t, fieldName, content)
+			contentType, body := apptest.EncodeMultipart(g.t, fieldName, content)
 			requests = append(requests,
 				generatedRequest{g.pathTemplate, contentType, body},
 				generatedRequest{g.pathTemplate, contentType, body[:len(body)*3/4]})

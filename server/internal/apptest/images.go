@@ -13,6 +13,8 @@ import (
 
 	"github.com/disintegration/imaging"
 	"github.com/stretchr/testify/require"
+
+	"wishbow/server/api"
 )
 
 // EncodePNG returns a PNG file of one colour.
@@ -23,17 +25,30 @@ func EncodePNG(t testing.TB, width, height int, fill color.Color) []byte {
 	return file.Bytes()
 }
 
-// PostImage uploads file to POST /images.
+// EncodeMultipart returns a form that has file in the field fieldName.
+func EncodeMultipart(t testing.TB, fieldName string, file []byte) (contentType string, body []byte) {
+	t.Helper()
+	var buffer bytes.Buffer
+	form := multipart.NewWriter(&buffer)
+	part, err := form.CreateFormFile(fieldName, "photo")
+	require.NoError(t, err)
+	_, err = part.Write(file)
+	require.NoError(t, err)
+	require.NoError(t, form.Close())
+	return form.FormDataContentType(), buffer.Bytes()
+}
+
+// PostImage sends file to POST /images.
 func (c *Client) PostImage(file []byte) *Response {
 	c.Server.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	part, err := form.CreateFormFile("file", "photo")
-	require.NoError(c.Server.t, err)
-	_, err = part.Write(file)
-	require.NoError(c.Server.t, err)
-	require.NoError(c.Server.t, form.Close())
-	return c.SendRaw(http.MethodPost, "/images", form.FormDataContentType(), body.Bytes())
+	contentType, body := EncodeMultipart(c.Server.t, "file", file)
+	return c.SendRaw(http.MethodPost, "/images", contentType, body)
+}
+
+// UploadImage is PostImage for a file that the server accepts.
+func (c *Client) UploadImage(file []byte) api.Image {
+	c.Server.t.Helper()
+	return Decode[api.Image](c.PostImage(file), http.StatusCreated)
 }
 
 // GetImage requests an imageUrl of the server without a session.

@@ -3,7 +3,6 @@ package auth_test
 import (
 	"net/http"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -20,21 +19,6 @@ const (
 	// No real code has seven digits.
 	incorrectCode = "0000000"
 )
-
-// countStatuses runs send requestCount times concurrently and counts the responses by status.
-func countStatuses(requestCount int, send func(index int) *apptest.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var group sync.WaitGroup
-	for index := range requestCount {
-		group.Go(func() { statuses[index] = send(index).Status })
-	}
-	group.Wait()
-	countsByStatus := map[int]int{}
-	for _, status := range statuses {
-		countsByStatus[status]++
-	}
-	return countsByStatus
-}
 
 // requestAnnasCode returns a new challenge and its code.
 func requestAnnasCode(client *apptest.Client) (challengeID, code string) {
@@ -92,7 +76,7 @@ func TestVerifyCode_AcceptsCodeOnceUnderConcurrency(t *testing.T) {
 	client := apptest.NewServer(t).NewClient()
 	challengeID, code := requestAnnasCode(client)
 
-	statuses := countStatuses(10, func(int) *apptest.Response { return client.VerifyCode(challengeID, code) })
+	statuses := apptest.CountConcurrentStatuses(10, func(int) *apptest.Response { return client.VerifyCode(challengeID, code) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusBadRequest: 9}, statuses)
 }

@@ -24,7 +24,7 @@ func newClientAt(server *apptest.Server, forwardedFor string) *apptest.Client {
 	return client
 }
 
-func limitSignInsPerNetwork(maxCount int) apptest.Option {
+func withSignInsPerNetwork(maxCount int) apptest.Option {
 	return func(_ *config.Config, dependencies *app.Dependencies) {
 		dependencies.SignInLimits.SignInsPerNetwork = maxCount
 	}
@@ -57,7 +57,7 @@ func TestResendLimit_HoldsAcrossInstances(t *testing.T) {
 	client := server.NewClient()
 	clients := []*apptest.Client{client, client.WithServer(server.StartInstance())}
 
-	statuses := countStatuses(20, func(index int) *apptest.Response { return postCodeRequest(clients[index%2], annaEmail) })
+	statuses := apptest.CountConcurrentStatuses(20, func(index int) *apptest.Response { return postCodeRequest(clients[index%2], annaEmail) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusTooManyRequests: 19}, statuses)
 }
@@ -84,7 +84,7 @@ func TestHourlyLimit_AllowsTwentyCodesForOneAddressAcrossInstances(t *testing.T)
 	server := apptest.NewServer(t)
 	instances := []*apptest.Server{server, server.StartInstance()}
 
-	statuses := countStatuses(30, func(index int) *apptest.Response {
+	statuses := apptest.CountConcurrentStatuses(30, func(index int) *apptest.Response {
 		return postCodeRequest(instances[index%2].NewClient(), annaEmail)
 	})
 
@@ -97,7 +97,7 @@ func TestAttemptLimit_AllowsFiveAttemptsForOneCodeAcrossInstances(t *testing.T) 
 	instances := []*apptest.Server{server, server.StartInstance()}
 	challengeID := server.NewClient().RequestCode(annaEmail)
 
-	statuses := countStatuses(20, func(index int) *apptest.Response {
+	statuses := apptest.CountConcurrentStatuses(20, func(index int) *apptest.Response {
 		return instances[index%2].NewClient().VerifyCode(challengeID, incorrectCode)
 	})
 
@@ -113,7 +113,7 @@ func TestDailyLimit_AllowsFiftyFailedAttemptsAcrossInstances(t *testing.T) {
 		challengeIDs[index] = server.NewClient().RequestCode(annaEmail)
 	}
 
-	statuses := countStatuses(75, func(index int) *apptest.Response {
+	statuses := apptest.CountConcurrentStatuses(75, func(index int) *apptest.Response {
 		return instances[index%2].NewClient().VerifyCode(challengeIDs[index/5], incorrectCode)
 	})
 
@@ -154,10 +154,10 @@ func TestNetworkLimit_AdmitsThreeHundredGuestsOfOneVenue(t *testing.T) {
 
 func TestNetworkLimit_HoldsAcrossInstances(t *testing.T) {
 	t.Parallel()
-	server := apptest.NewServer(t, limitSignInsPerNetwork(10))
+	server := apptest.NewServer(t, withSignInsPerNetwork(10))
 	instances := []*apptest.Server{server, server.StartInstance()}
 
-	statuses := countStatuses(30, func(index int) *apptest.Response {
+	statuses := apptest.CountConcurrentStatuses(30, func(index int) *apptest.Response {
 		return postCodeRequest(newClientAt(instances[index%2], "192.0.2.1"), fmt.Sprintf("guest%d@example.com", index))
 	})
 
@@ -166,7 +166,7 @@ func TestNetworkLimit_HoldsAcrossInstances(t *testing.T) {
 
 func TestNetworkLimit_CountsIPv6PrefixAsOneNetwork(t *testing.T) {
 	t.Parallel()
-	server := apptest.NewServer(t, limitSignInsPerNetwork(1))
+	server := apptest.NewServer(t, withSignInsPerNetwork(1))
 	newClientAt(server, "2001:db8:ffff:1::1").RequestCode(annaEmail)
 
 	response := postCodeRequest(newClientAt(server, "2001:db8:ffff:1::2"), "ben@example.com")
@@ -176,7 +176,7 @@ func TestNetworkLimit_CountsIPv6PrefixAsOneNetwork(t *testing.T) {
 
 func TestNetworkLimit_IgnoresAddressesThatClientPrepends(t *testing.T) {
 	t.Parallel()
-	server := apptest.NewServer(t, limitSignInsPerNetwork(1))
+	server := apptest.NewServer(t, withSignInsPerNetwork(1))
 	newClientAt(server, "198.51.100.1, 192.0.2.1").RequestCode(annaEmail)
 
 	response := postCodeRequest(newClientAt(server, "198.51.100.2, 192.0.2.1"), "ben@example.com")
@@ -187,7 +187,7 @@ func TestNetworkLimit_IgnoresAddressesThatClientPrepends(t *testing.T) {
 func TestNetworkLimit_IgnoresForwardedForFromUntrustedPeer(t *testing.T) {
 	t.Parallel()
 	trustNoProxy := func(settings *config.Config, _ *app.Dependencies) { settings.TrustedProxies = nil }
-	server := apptest.NewServer(t, limitSignInsPerNetwork(1), trustNoProxy)
+	server := apptest.NewServer(t, withSignInsPerNetwork(1), trustNoProxy)
 	newClientAt(server, "192.0.2.1").RequestCode(annaEmail)
 
 	response := postCodeRequest(newClientAt(server, "192.0.2.2"), "ben@example.com")

@@ -18,7 +18,7 @@ const failureURL = "wishbow://auth?error=oauth_failed"
 
 func TestGetProviders_ListsConfiguredProviders(t *testing.T) {
 	t.Parallel()
-	server := apptest.NewServer(t, useProviders(startAppleProvider(t).Settings, startStandardProvider(t).Settings))
+	server := apptest.NewServer(t, apptest.WithProviders(apptest.StartAppleProvider(t).Settings, apptest.StartStandardProvider(t).Settings))
 
 	assert.JSONEq(t, `[{"id": "apple", "name": "Apple"}, {"id": "standard", "name": "Standard"}]`,
 		string(server.NewClient().Get("/auth/providers").Body))
@@ -31,28 +31,28 @@ func TestGetProviders_IsEmptyWithoutConfiguration(t *testing.T) {
 
 func TestStartOAuth_RejectsRedirectOutsideAllowlist(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
 
 	for _, redirectURI := range []string{"https://other.test/", "wishbow://auth.other", "wishbow://auth?next=x"} {
-		requestStart(client, redirectURI).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		client.StartOAuth(redirectURI).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
 
 func TestStartOAuth_ReturnsToAppWhenProviderIsUnreachable(t *testing.T) {
 	t.Parallel()
-	provider := startStandardProvider(t)
+	provider := apptest.StartStandardProvider(t)
 	require.NoError(t, provider.Close())
 	client := newServerWithProvider(t, provider).NewClient()
 
-	assert.Equal(t, failureURL, readLocation(t, requestStart(client, auth.AppRedirectURI)).String())
+	assert.Equal(t, failureURL, readLocation(t, client.StartOAuth(auth.AppRedirectURI)).String())
 }
 
 func TestStartOAuth_IsLimitedPerNetwork(t *testing.T) {
 	t.Parallel()
-	client := apptest.NewServer(t, useProviders(startStandardProvider(t).Settings), limitSignInsPerNetwork(1)).NewClient()
-	requestStart(client, auth.AppRedirectURI).RequireStatus(http.StatusFound)
+	client := apptest.NewServer(t, apptest.WithProviders(apptest.StartStandardProvider(t).Settings), withSignInsPerNetwork(1)).NewClient()
+	client.StartOAuth(auth.AppRedirectURI).RequireStatus(http.StatusFound)
 
-	requestStart(client, auth.AppRedirectURI).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+	client.StartOAuth(auth.AppRedirectURI).RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 }
 
 func TestCompleteOAuth_ReturnsOnlyGrantCodeToApp(t *testing.T) {
@@ -80,18 +80,18 @@ func TestCompleteOAuth_ReportsCancellation(t *testing.T) {
 
 func TestCompleteOAuth_WorksOnAnotherInstance(t *testing.T) {
 	t.Parallel()
-	server := newServerWithProvider(t, startStandardProvider(t))
+	server := newServerWithProvider(t, apptest.StartStandardProvider(t))
 	request := visitProvider(t, server.NewClient(), newAccountForm(annaEmail))
 
 	appURL := sendCallback(t, server.StartInstance().NewClient(), request)
 
-	exchangeCode(server.NewClient(), appURL.Query().Get("code"), codeVerifier).RequireStatus(http.StatusOK)
+	exchangeCode(server.NewClient(), appURL.Query().Get("code"), apptest.CodeVerifier).RequireStatus(http.StatusOK)
 }
 
 func TestCompleteOAuth_RejectsReusedState(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
-	authorizationURL := readLocation(t, requestStart(client, auth.AppRedirectURI))
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
+	authorizationURL := readLocation(t, client.StartOAuth(auth.AppRedirectURI))
 	sendCallback(t, client, submitProviderForm(t, authorizationURL, newAccountForm(annaEmail)))
 
 	appURL := sendCallback(t, client, submitProviderForm(t, authorizationURL, newAccountForm(annaEmail)))
@@ -101,7 +101,7 @@ func TestCompleteOAuth_RejectsReusedState(t *testing.T) {
 
 func TestCompleteOAuth_RejectsExpiredState(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
 	request := visitProvider(t, client, newAccountForm(annaEmail))
 
 	client.Server.Clock.Advance(30 * time.Minute)
@@ -111,7 +111,7 @@ func TestCompleteOAuth_RejectsExpiredState(t *testing.T) {
 
 func TestCompleteOAuth_RejectsIDTokenWithOtherNonce(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
 	form := newAccountForm(annaEmail)
 	// The provider prefers a form field to the query parameter of the same name.
 	form.Set("nonce", "other")
@@ -121,7 +121,7 @@ func TestCompleteOAuth_RejectsIDTokenWithOtherNonce(t *testing.T) {
 
 func TestCompleteOAuth_KeepsRefusedCodeOutOfLog(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
 	request := visitProvider(t, client, newAccountForm(annaEmail))
 	request.parameters.Set("code", "refused-code")
 
@@ -132,37 +132,37 @@ func TestCompleteOAuth_KeepsRefusedCodeOutOfLog(t *testing.T) {
 
 func TestCompleteOAuth_FailsWithWrongAppleKey(t *testing.T) {
 	t.Parallel()
-	settings := startAppleProvider(t).Settings
-	settings.ApplePrivateKeyPEM = startAppleProvider(t).Settings.ApplePrivateKeyPEM
-	client := apptest.NewServer(t, useProviders(settings)).NewClient()
+	settings := apptest.StartAppleProvider(t).Settings
+	settings.ApplePrivateKeyPEM = apptest.StartAppleProvider(t).Settings.ApplePrivateKeyPEM
+	client := apptest.NewServer(t, apptest.WithProviders(settings)).NewClient()
 
 	assert.Equal(t, failureURL, sendCallback(t, client, visitProvider(t, client, newAccountForm(annaEmail))).String())
 }
 
 func TestExchangeOAuthCode_RejectsOtherVerifier(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
-	code := authorize(t, client, newAccountForm(annaEmail))
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
+	code := obtainGrantCode(t, client, newAccountForm(annaEmail))
 
-	exchangeCode(client, code, codeVerifier+"-other").RequireError(http.StatusBadRequest, api.ErrorCodeOauthFailed)
+	exchangeCode(client, code, apptest.CodeVerifier+"-other").RequireError(http.StatusBadRequest, api.ErrorCodeOauthFailed)
 }
 
 func TestExchangeOAuthCode_AcceptsCodeOnce(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
-	code := authorize(t, client, newAccountForm(annaEmail))
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
+	code := obtainGrantCode(t, client, newAccountForm(annaEmail))
 
-	statuses := countStatuses(5, func(int) *apptest.Response { return exchangeCode(client, code, codeVerifier) })
+	statuses := apptest.CountConcurrentStatuses(5, func(int) *apptest.Response { return exchangeCode(client, code, apptest.CodeVerifier) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusBadRequest: 4}, statuses)
 }
 
 func TestExchangeOAuthCode_RejectsCodeAfterSixtySeconds(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
-	code := authorize(t, client, newAccountForm(annaEmail))
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
+	code := obtainGrantCode(t, client, newAccountForm(annaEmail))
 
 	client.Server.Clock.Advance(time.Minute)
 
-	exchangeCode(client, code, codeVerifier).RequireError(http.StatusBadRequest, api.ErrorCodeOauthFailed)
+	exchangeCode(client, code, apptest.CodeVerifier).RequireError(http.StatusBadRequest, api.ErrorCodeOauthFailed)
 }

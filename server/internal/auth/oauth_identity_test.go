@@ -13,9 +13,9 @@ import (
 // runForEachProvider runs test once with a standard provider and once with Apple's variant.
 func runForEachProvider(t *testing.T, test func(t *testing.T, server *apptest.Server)) {
 	t.Helper()
-	for name, startProvider := range map[string]func(*testing.T) *oidctest.Provider{
-		"standard": startStandardProvider,
-		"apple":    startAppleProvider,
+	for name, startProvider := range map[string]func(testing.TB) *oidctest.Provider{
+		"standard": apptest.StartStandardProvider,
+		"apple":    apptest.StartAppleProvider,
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -37,7 +37,7 @@ func TestOAuth_CreatesAccountFromProfile(t *testing.T) {
 
 func TestOAuth_IssuesWorkingSession(t *testing.T) {
 	t.Parallel()
-	server := newServerWithProvider(t, startStandardProvider(t))
+	server := newServerWithProvider(t, apptest.StartStandardProvider(t))
 	client := server.NewClient()
 
 	client.Token = signInWithProvider(t, server, newAccountForm(annaEmail)).Token
@@ -84,8 +84,8 @@ func TestOAuth_NeitherMatchesNorStoresUnverifiedAddress(t *testing.T) {
 
 func TestOAuth_SeparatesEqualSubjectsOfTwoProviders(t *testing.T) {
 	t.Parallel()
-	server := newServerWithProvider(t, startStandardProvider(t))
-	appleServer := server.StartInstance(useProviders(startAppleProvider(t).Settings))
+	server := newServerWithProvider(t, apptest.StartStandardProvider(t))
+	appleServer := server.StartInstance(apptest.WithProviders(apptest.StartAppleProvider(t).Settings))
 
 	first := signInWithProvider(t, server, newAccountForm(annaEmail))
 	second := signInWithProvider(t, appleServer, newAccountForm("ben@example.com"))
@@ -95,12 +95,12 @@ func TestOAuth_SeparatesEqualSubjectsOfTwoProviders(t *testing.T) {
 
 func TestOAuth_CreatesOneAccountForConcurrentFirstSignIns(t *testing.T) {
 	t.Parallel()
-	client := newServerWithProvider(t, startStandardProvider(t)).NewClient()
+	client := newServerWithProvider(t, apptest.StartStandardProvider(t)).NewClient()
 	form := newAccountForm(annaEmail)
 	form.Del("is_verified")
-	codes := []string{authorize(t, client, form), authorize(t, client, form), authorize(t, client, form)}
+	codes := []string{obtainGrantCode(t, client, form), obtainGrantCode(t, client, form), obtainGrantCode(t, client, form)}
 
-	statuses := countStatuses(len(codes), func(index int) *apptest.Response { return exchangeCode(client, codes[index], codeVerifier) })
+	statuses := apptest.CountConcurrentStatuses(len(codes), func(index int) *apptest.Response { return exchangeCode(client, codes[index], apptest.CodeVerifier) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: len(codes)}, statuses)
 	assert.Equal(t, 1, client.Server.CountRows("users"))
@@ -108,7 +108,7 @@ func TestOAuth_CreatesOneAccountForConcurrentFirstSignIns(t *testing.T) {
 
 func TestOAuth_SelectsDisplayName(t *testing.T) {
 	t.Parallel()
-	server := newServerWithProvider(t, startAppleProvider(t))
+	server := newServerWithProvider(t, apptest.StartAppleProvider(t))
 
 	for _, testCase := range []struct{ email, name, expectedName string }{
 		{"jan.koch@example.com", "", "Jan Koch"},

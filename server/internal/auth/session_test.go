@@ -95,9 +95,9 @@ func TestDeleteSession_KeepsOtherDevicesSignedIn(t *testing.T) {
 
 func TestCleanup_DeletesExpiredSignInData(t *testing.T) {
 	t.Parallel()
-	server := newServerWithProvider(t, startStandardProvider(t))
+	server := newServerWithProvider(t, apptest.StartStandardProvider(t))
 	server.SignIn("Anna")
-	authorize(t, server.NewClient(), newAccountForm(annaEmail))
+	obtainGrantCode(t, server.NewClient(), newAccountForm(annaEmail))
 
 	server.Clock.Advance(sessionLifetime)
 	server.RunJobs()
@@ -109,10 +109,10 @@ func TestCleanup_DeletesExpiredSignInData(t *testing.T) {
 
 func TestDeleteAccount_RemovesSignInData(t *testing.T) {
 	t.Parallel()
-	server := newServerWithProvider(t, startStandardProvider(t))
+	server := newServerWithProvider(t, apptest.StartStandardProvider(t))
 	anna := server.SignIn("Anna")
 	signInWithProvider(t, server, newAccountForm(annaEmail))
-	authorize(t, server.NewClient(), newAccountForm(annaEmail))
+	obtainGrantCode(t, server.NewClient(), newAccountForm(annaEmail))
 
 	anna.Delete("/me").RequireStatus(http.StatusNoContent)
 

@@ -8,11 +8,11 @@ import (
 
 // ExportMe handles GET /me/export.
 func (h *Handlers) ExportMe(ctx context.Context, _ api.ExportMeRequestObject) (api.ExportMeResponseObject, error) {
-	export, err := h.wishlists.ExportAccount(ctx, getCaller(ctx).UserID)
+	export, err := h.Wishlists.ExportAccount(ctx, getCaller(ctx).UserID)
 	return api.ExportMe200JSONResponse(export), err
 }
 
 // DeleteMe handles DELETE /me.
 func (h *Handlers) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
-	return api.DeleteMe204Response{}, h.wishlists.DeleteAccount(ctx, getCaller(ctx).UserID)
+	return api.DeleteMe204Response{}, h.Wishlists.DeleteAccount(ctx, getCaller(ctx).UserID)
 }

@@ -8,13 +8,13 @@ import (
 
 // GetMe handles GET /me.
 func (h *Handlers) GetMe(ctx context.Context, _ api.GetMeRequestObject) (api.GetMeResponseObject, error) {
-	user, err := h.auth.GetUser(ctx, getCaller(ctx).UserID)
+	user, err := h.Auth.GetUser(ctx, getCaller(ctx).UserID)
 	return api.GetMe200JSONResponse(user), err
 }
 
 // UpdateMe handles PATCH /me.
 func (h *Handlers) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject) (api.UpdateMeResponseObject, error) {
-	user, err := h.auth.UpdateUser(ctx, getCaller(ctx).UserID, *request.Body)
+	user, err := h.Auth.UpdateUser(ctx, getCaller(ctx).UserID, *request.Body)
 	return api.UpdateMe200JSONResponse(user), err
 }
 
@@ -24,5 +24,5 @@ func (h *Handlers) SetPushToken(ctx context.Context, request api.SetPushTokenReq
 	if !request.Body.PushToken.IsNull() {
 		pushToken = new(request.Body.PushToken.MustGet())
 	}
-	return api.SetPushToken204Response{}, h.auth.SetPushToken(ctx, getCaller(ctx).SessionID, pushToken)
+	return api.SetPushToken204Response{}, h.Auth.SetPushToken(ctx, getCaller(ctx).SessionID, pushToken)
 }

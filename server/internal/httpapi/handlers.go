@@ -21,20 +21,5 @@ type Services struct {
 
 // Handlers implements the operations of the OpenAPI file.
 type Handlers struct {
-	auth      *auth.Service
-	wishlists *wishlist.Service
-	reminders *reminder.Service
-	live      *live.Hub
-	unfurler  *unfurl.Service
-}
-
-// NewHandlers returns the handlers for services.
-func NewHandlers(services Services) *Handlers {
-	return &Handlers{
-		auth:      services.Auth,
-		wishlists: services.Wishlists,
-		reminders: services.Reminders,
-		live:      services.Live,
-		unfurler:  services.Unfurler,
-	}
+	Services
 }

@@ -9,13 +9,13 @@ import (
 	"wishbow/server/api"
 )
 
-// UploadImage implements POST /images.
+// UploadImage handles POST /images.
 func (h *Handlers) UploadImage(ctx context.Context, request api.UploadImageRequestObject) (api.UploadImageResponseObject, error) {
 	file, err := findFilePart(request.Body)
 	if err != nil {
 		return nil, err
 	}
-	image, err := h.unfurler.UploadImage(ctx, getCaller(ctx).UserID, uploadReader{file})
+	image, err := h.Unfurler.UploadImage(ctx, getCaller(ctx).UserID, uploadReader{file})
 	if err != nil {
 		return nil, err
 	}

@@ -23,7 +23,7 @@ func validateURLText(next echo.HandlerFunc) echo.HandlerFunc {
 		if err != nil {
 			return newInvalidRequestError("The query has an invalid percent-encoding.")
 		}
-		if err := validateText("The URL", requestURL.Path+query); err != nil {
+		if err := validateText("The URL", requestURL.Path+"?"+query); err != nil {
 			return err
 		}
 		return next(c)

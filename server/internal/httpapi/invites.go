@@ -8,7 +8,7 @@ import (
 
 // GetInvites handles GET /lists/{id}/invites.
 func (h *Handlers) GetInvites(ctx context.Context, request api.GetInvitesRequestObject) (api.GetInvitesResponseObject, error) {
-	invites, err := h.wishlists.GetInvites(ctx, getCaller(ctx).UserID, request.ID)
+	invites, err := h.Wishlists.GetInvites(ctx, getCaller(ctx).UserID, request.ID)
 	return api.GetInvites200JSONResponse(invites), err
 }
 
@@ -18,23 +18,23 @@ func (h *Handlers) CreateInvite(ctx context.Context, request api.CreateInviteReq
 	if request.Body != nil {
 		inviteID = request.Body.ID
 	}
-	invite, err := h.wishlists.CreateInvite(ctx, getCaller(ctx).UserID, request.ID, inviteID)
+	invite, err := h.Wishlists.CreateInvite(ctx, getCaller(ctx).UserID, request.ID, inviteID)
 	return api.CreateInvite201JSONResponse(invite), err
 }
 
 // GetInvitePreview handles GET /invites/{token}.
 func (h *Handlers) GetInvitePreview(ctx context.Context, request api.GetInvitePreviewRequestObject) (api.GetInvitePreviewResponseObject, error) {
-	preview, err := h.wishlists.GetInvitePreview(ctx, getCaller(ctx).UserID, request.Token)
+	preview, err := h.Wishlists.GetInvitePreview(ctx, getCaller(ctx).UserID, request.Token)
 	return api.GetInvitePreview200JSONResponse(preview), err
 }
 
 // AcceptInvite handles POST /invites/{token}/accept.
 func (h *Handlers) AcceptInvite(ctx context.Context, request api.AcceptInviteRequestObject) (api.AcceptInviteResponseObject, error) {
-	list, err := h.wishlists.AcceptInvite(ctx, getCaller(ctx).UserID, request.Token)
+	list, err := h.Wishlists.AcceptInvite(ctx, getCaller(ctx).UserID, request.Token)
 	return api.AcceptInvite200JSONResponse(list), err
 }
 
 // RevokeInvite handles DELETE /invites/{token}.
 func (h *Handlers) RevokeInvite(ctx context.Context, request api.RevokeInviteRequestObject) (api.RevokeInviteResponseObject, error) {
-	return api.RevokeInvite204Response{}, h.wishlists.RevokeInvite(ctx, getCaller(ctx).UserID, request.Token)
+	return api.RevokeInvite204Response{}, h.Wishlists.RevokeInvite(ctx, getCaller(ctx).UserID, request.Token)
 }

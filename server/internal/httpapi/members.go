@@ -8,17 +8,17 @@ import (
 
 // JoinList handles GET /join/{shareToken}.
 func (h *Handlers) JoinList(ctx context.Context, request api.JoinListRequestObject) (api.JoinListResponseObject, error) {
-	list, err := h.wishlists.JoinList(ctx, getCaller(ctx).UserID, request.ShareToken)
+	list, err := h.Wishlists.JoinList(ctx, getCaller(ctx).UserID, request.ShareToken)
 	return api.JoinList200JSONResponse(list), err
 }
 
 // GetHosts handles GET /lists/{id}/members.
 func (h *Handlers) GetHosts(ctx context.Context, request api.GetHostsRequestObject) (api.GetHostsResponseObject, error) {
-	hosts, err := h.wishlists.GetHosts(ctx, getCaller(ctx).UserID, request.ID)
+	hosts, err := h.Wishlists.GetHosts(ctx, getCaller(ctx).UserID, request.ID)
 	return api.GetHosts200JSONResponse(hosts), err
 }
 
 // RemoveMember handles DELETE /lists/{id}/members/{userId}.
 func (h *Handlers) RemoveMember(ctx context.Context, request api.RemoveMemberRequestObject) (api.RemoveMemberResponseObject, error) {
-	return api.RemoveMember204Response{}, h.wishlists.RemoveMember(ctx, getCaller(ctx).UserID, request.ID, request.UserID)
+	return api.RemoveMember204Response{}, h.Wishlists.RemoveMember(ctx, getCaller(ctx).UserID, request.ID, request.UserID)
 }

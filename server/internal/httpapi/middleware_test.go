@@ -38,9 +38,10 @@ func TestValidation_NamesCauseOfInvalidPath(t *testing.T) {
 	client := apptest.NewServer(t).SignIn("Anna")
 
 	for path, expectedMessage := range map[string]string{
-		"/lists/42":   `Parameter "id" is invalid`,
-		"/join/a%00b": "NUL",
-		"/join/%ff":   "not valid UTF-8",
+		"/lists/42":     `Parameter "id" is invalid`,
+		"/join/a%00b":   "NUL",
+		"/join/%c3?%a9": "not valid UTF-8",
+		"/join/%ff":     "not valid UTF-8",
 	} {
 		assert.Contains(t, client.Get(path).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest).Message, expectedMessage)
 	}
@@ -101,7 +102,7 @@ func TestRequestLog_HoldsRoutePatternsAndNoUserData(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
 	host, guest := server.SignIn("Anna"), server.SignIn("Ben")
-	list := apptest.Decode[api.ListDetail](host.Post("/lists", apptest.Object{"name": "Secret party", "occasion": "myself"}), http.StatusCreated)
+	list := host.CreateList(apptest.Object{"name": "Secret party"})
 
 	guest.Get("/l/" + *list.ShareToken).RequireStatus(http.StatusOK)
 	guest.Get("/join/" + *list.ShareToken).RequireStatus(http.StatusOK)

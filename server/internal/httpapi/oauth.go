@@ -10,7 +10,7 @@ import (
 
 // GetAuthProviders handles GET /auth/providers.
 func (h *Handlers) GetAuthProviders(context.Context, api.GetAuthProvidersRequestObject) (api.GetAuthProvidersResponseObject, error) {
-	return api.GetAuthProviders200JSONResponse(h.auth.ListProviders()), nil
+	return api.GetAuthProviders200JSONResponse(h.Auth.ListProviders()), nil
 }
 
 // StartOAuth handles GET /auth/oauth/{provider}/start.
@@ -19,7 +19,7 @@ func (h *Handlers) StartOAuth(ctx context.Context, request api.StartOAuthRequest
 	if err != nil {
 		return nil, err
 	}
-	location, err := h.auth.StartOAuth(ctx, auth.OAuthStart{
+	location, err := h.Auth.StartOAuth(ctx, auth.OAuthStart{
 		ProviderID:    request.Provider,
 		CodeChallenge: request.Params.CodeChallenge,
 		RedirectURI:   request.Params.RedirectURI,
@@ -31,7 +31,7 @@ func (h *Handlers) StartOAuth(ctx context.Context, request api.StartOAuthRequest
 
 // CompleteOAuth handles GET /auth/oauth/{provider}/callback.
 func (h *Handlers) CompleteOAuth(ctx context.Context, request api.CompleteOAuthRequestObject) (api.CompleteOAuthResponseObject, error) {
-	location, err := h.auth.CompleteOAuth(ctx, auth.OAuthCallback{
+	location, err := h.Auth.CompleteOAuth(ctx, auth.OAuthCallback{
 		ProviderID: request.Provider,
 		State:      request.Params.State,
 		Code:       getStringOrEmpty(request.Params.Code),
@@ -42,7 +42,7 @@ func (h *Handlers) CompleteOAuth(ctx context.Context, request api.CompleteOAuthR
 
 // CompleteOAuthFormPost handles POST /auth/oauth/{provider}/callback.
 func (h *Handlers) CompleteOAuthFormPost(ctx context.Context, request api.CompleteOAuthFormPostRequestObject) (api.CompleteOAuthFormPostResponseObject, error) {
-	location, err := h.auth.CompleteOAuth(ctx, auth.OAuthCallback{
+	location, err := h.Auth.CompleteOAuth(ctx, auth.OAuthCallback{
 		ProviderID: request.Provider,
 		State:      request.Body.State,
 		Code:       getStringOrEmpty(request.Body.Code),
@@ -54,7 +54,7 @@ func (h *Handlers) CompleteOAuthFormPost(ctx context.Context, request api.Comple
 
 // ExchangeOAuthCode handles POST /auth/oauth/exchange.
 func (h *Handlers) ExchangeOAuthCode(ctx context.Context, request api.ExchangeOAuthCodeRequestObject) (api.ExchangeOAuthCodeResponseObject, error) {
-	session, err := h.auth.ExchangeOAuthCode(ctx, request.Body.Code, request.Body.CodeVerifier)
+	session, err := h.Auth.ExchangeOAuthCode(ctx, request.Body.Code, request.Body.CodeVerifier)
 	return api.ExchangeOAuthCode200JSONResponse(session), err
 }
 

@@ -6,8 +6,8 @@ import (
 	"wishbow/server/api"
 )
 
-// GetReminders returns the caller's due and upcoming reminders.
+// GetReminders handles GET /me/reminders.
 func (h *Handlers) GetReminders(ctx context.Context, _ api.GetRemindersRequestObject) (api.GetRemindersResponseObject, error) {
-	reminders, err := h.reminders.GetReminders(ctx, getCaller(ctx).UserID)
+	reminders, err := h.Reminders.GetReminders(ctx, getCaller(ctx).UserID)
 	return api.GetReminders200JSONResponse(reminders), err
 }

@@ -8,28 +8,28 @@ import (
 
 // CreateReservation handles POST /items/{id}/reservations.
 func (h *Handlers) CreateReservation(ctx context.Context, request api.CreateReservationRequestObject) (api.CreateReservationResponseObject, error) {
-	reservation, err := h.wishlists.CreateReservation(ctx, getCaller(ctx).UserID, request.ID, *request.Body)
+	reservation, err := h.Wishlists.CreateReservation(ctx, getCaller(ctx).UserID, request.ID, *request.Body)
 	return api.CreateReservation201JSONResponse(reservation), err
 }
 
 // UpdateReservation handles PATCH /reservations/{id}.
 func (h *Handlers) UpdateReservation(ctx context.Context, request api.UpdateReservationRequestObject) (api.UpdateReservationResponseObject, error) {
-	reservation, err := h.wishlists.UpdateReservation(ctx, getCaller(ctx).UserID, request.ID, request.Body.IsBought)
+	reservation, err := h.Wishlists.UpdateReservation(ctx, getCaller(ctx).UserID, request.ID, request.Body.IsBought)
 	return api.UpdateReservation200JSONResponse(reservation), err
 }
 
 // DeleteReservation handles DELETE /reservations/{id}.
 func (h *Handlers) DeleteReservation(ctx context.Context, request api.DeleteReservationRequestObject) (api.DeleteReservationResponseObject, error) {
-	return api.DeleteReservation204Response{}, h.wishlists.DeleteReservation(ctx, getCaller(ctx).UserID, request.ID)
+	return api.DeleteReservation204Response{}, h.Wishlists.DeleteReservation(ctx, getCaller(ctx).UserID, request.ID)
 }
 
 // GetMyReservations handles GET /me/reservations.
 func (h *Handlers) GetMyReservations(ctx context.Context, _ api.GetMyReservationsRequestObject) (api.GetMyReservationsResponseObject, error) {
-	reservations, err := h.wishlists.GetMyReservations(ctx, getCaller(ctx).UserID)
+	reservations, err := h.Wishlists.GetMyReservations(ctx, getCaller(ctx).UserID)
 	return api.GetMyReservations200JSONResponse(reservations), err
 }
 
 // SetThanked handles PUT /lists/{id}/thanks.
 func (h *Handlers) SetThanked(ctx context.Context, request api.SetThankedRequestObject) (api.SetThankedResponseObject, error) {
-	return api.SetThanked204Response{}, h.wishlists.SetThanked(ctx, getCaller(ctx).UserID, request.ID, *request.Body)
+	return api.SetThanked204Response{}, h.Wishlists.SetThanked(ctx, getCaller(ctx).UserID, request.ID, *request.Body)
 }

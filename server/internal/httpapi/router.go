@@ -27,7 +27,7 @@ const (
 )
 
 // NewRouter returns a router that serves the API. It reads X-Forwarded-For only from trustedProxies.
-func NewRouter(handlers *Handlers, trustedProxies []netip.Prefix, logger *slog.Logger) (*echo.Echo, error) {
+func NewRouter(services Services, trustedProxies []netip.Prefix, logger *slog.Logger) (*echo.Echo, error) {
 	spec, err := api.GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI file: %w", err)
@@ -40,7 +40,7 @@ func NewRouter(handlers *Handlers, trustedProxies []netip.Prefix, logger *slog.L
 	})
 	router.Use(logRequest, middleware.RecoverWithConfig(middleware.RecoverConfig{DisableStackAll: true}), setSecurityHeaders)
 
-	authenticate := newAuthenticationMiddleware(handlers.auth)
+	authenticate := newAuthenticationMiddleware(services.Auth)
 	middlewaresByOperationID := map[string][]echo.MiddlewareFunc{}
 	for _, pathItem := range spec.Paths.Map() {
 		for _, operation := range pathItem.Operations() {
@@ -48,7 +48,7 @@ func NewRouter(handlers *Handlers, trustedProxies []netip.Prefix, logger *slog.L
 		}
 	}
 	api.RegisterHandlersWithOptions(router,
-		api.NewStrictHandler(handlers, []api.StrictMiddlewareFunc{exposeEchoContext}),
+		api.NewStrictHandler(&Handlers{services}, []api.StrictMiddlewareFunc{exposeEchoContext}),
 		api.RegisterHandlersOptions{OperationMiddlewares: middlewaresByOperationID})
 	return router, nil
 }

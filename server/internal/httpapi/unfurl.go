@@ -6,9 +6,9 @@ import (
 	"wishbow/server/api"
 )
 
-// UnfurlLink implements POST /unfurl.
+// UnfurlLink handles POST /unfurl.
 func (h *Handlers) UnfurlLink(ctx context.Context, request api.UnfurlLinkRequestObject) (api.UnfurlLinkResponseObject, error) {
-	details, err := h.unfurler.DetectLink(ctx, getCaller(ctx).UserID, request.Body.URL)
+	details, err := h.Unfurler.DetectLink(ctx, getCaller(ctx).UserID, request.Body.URL)
 	if err != nil {
 		return nil, err
 	}

@@ -28,9 +28,8 @@ type fixture struct {
 func newFixture(t *testing.T) fixture {
 	server := apptest.NewServer(t)
 	host := server.SignIn("Anna")
-	list := apptest.Decode[api.ListDetail](host.Post("/lists",
-		apptest.Object{"name": "Birthday", "occasion": "birthday", "timeZone": "UTC"}), http.StatusCreated)
-	imageURL := uploadImage(host, apptest.EncodePNG(t, 8, 8, color.Black)).ImageURL
+	list := host.CreateList(nil)
+	imageURL := host.UploadImage(apptest.EncodePNG(t, 8, 8, color.Black)).ImageURL
 	return fixture{server, server.Services.Images, host, list.ID, imageURL}
 }
 

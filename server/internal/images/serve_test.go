@@ -13,7 +13,7 @@ import (
 
 func TestServeHTTP_MarksImageImmutable(t *testing.T) {
 	server := apptest.NewServer(t)
-	stored := uploadImage(server.SignIn("Anna"), apptest.EncodePNG(t, 8, 8, color.Black))
+	stored := server.SignIn("Anna").UploadImage(apptest.EncodePNG(t, 8, 8, color.Black))
 
 	response := server.GetImage(stored.ImageURL)
 

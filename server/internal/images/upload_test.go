@@ -20,10 +20,6 @@ import (
 	"wishbow/server/internal/images"
 )
 
-func uploadImage(client *apptest.Client, file []byte) api.Image {
-	return apptest.Decode[api.Image](client.PostImage(file), http.StatusCreated)
-}
-
 func encodeImage(t *testing.T, picture image.Image, format imaging.Format) []byte {
 	var file bytes.Buffer
 	require.NoError(t, imaging.Encode(&file, picture, format))
@@ -46,7 +42,7 @@ func getBrightness(picture image.Image, x, y int) uint8 {
 func TestUploadImage_StoresDetailAndGridSize(t *testing.T) {
 	server := apptest.NewServer(t)
 
-	stored := uploadImage(server.SignIn("Anna"), apptest.EncodePNG(t, 2000, 1000, color.Black))
+	stored := server.SignIn("Anna").UploadImage(apptest.EncodePNG(t, 2000, 1000, color.Black))
 
 	assert.Equal(t, image.Pt(1280, 640), server.DecodeImage(stored.ImageURL).Bounds().Size())
 	assert.Equal(t, image.Pt(540, 270), server.DecodeImage(stored.ThumbnailURL).Bounds().Size())
@@ -65,7 +61,7 @@ func TestUploadImage_ConvertsEachFormatToJPEG(t *testing.T) {
 		"WebP": webp,
 	} {
 		t.Run(name, func(t *testing.T) {
-			stored := uploadImage(anna, file)
+			stored := anna.UploadImage(file)
 
 			assert.Equal(t, "image/jpeg", http.DetectContentType(server.GetImage(stored.ImageURL).Body))
 		})
@@ -75,7 +71,7 @@ func TestUploadImage_ConvertsEachFormatToJPEG(t *testing.T) {
 func TestUploadImage_FlattensTransparencyOntoWhite(t *testing.T) {
 	server := apptest.NewServer(t)
 
-	stored := uploadImage(server.SignIn("Anna"), apptest.EncodePNG(t, 8, 8, color.Transparent))
+	stored := server.SignIn("Anna").UploadImage(apptest.EncodePNG(t, 8, 8, color.Transparent))
 
 	assert.EqualValues(t, 255, getBrightness(server.DecodeImage(stored.ImageURL), 4, 4))
 }
@@ -83,7 +79,7 @@ func TestUploadImage_FlattensTransparencyOntoWhite(t *testing.T) {
 func TestUploadImage_AppliesOrientation(t *testing.T) {
 	server := apptest.NewServer(t)
 
-	picture := server.DecodeImage(uploadImage(server.SignIn("Anna"), encodeRotatedPhoto(t)).ImageURL)
+	picture := server.DecodeImage(server.SignIn("Anna").UploadImage(encodeRotatedPhoto(t)).ImageURL)
 
 	assert.Equal(t, image.Pt(20, 40), picture.Bounds().Size())
 	assert.Less(t, getBrightness(picture, 10, 5), getBrightness(picture, 10, 35))
@@ -92,7 +88,7 @@ func TestUploadImage_AppliesOrientation(t *testing.T) {
 func TestUploadImage_RemovesMetadata(t *testing.T) {
 	server := apptest.NewServer(t)
 
-	stored := uploadImage(server.SignIn("Anna"), encodeRotatedPhoto(t))
+	stored := server.SignIn("Anna").UploadImage(encodeRotatedPhoto(t))
 
 	assert.NotRegexp(t, "Exif|GPS", string(server.GetImage(stored.ImageURL).Body))
 }

@@ -10,13 +10,12 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"wishbow/server/api"
 	"wishbow/server/internal/app"
 	"wishbow/server/internal/apptest"
 	"wishbow/server/internal/config"
 )
 
-func configureStores(settings *config.Config, _ *app.Dependencies) {
+func withStores(settings *config.Config, _ *app.Dependencies) {
 	settings.Site.AppStoreURL = "https://apps.test/wishbow"
 	settings.Site.PlayStoreURL = "https://play.test/details?id=app.wishbow"
 	settings.Site.AppleTeamID = "TEAM123456"
@@ -53,8 +52,7 @@ func TestPage_LinksToApp(t *testing.T) {
 func TestPage_IsSameForValidAndInvalidToken(t *testing.T) {
 	t.Parallel()
 	server := apptest.NewServer(t)
-	list := apptest.Decode[api.ListDetail](
-		server.SignIn("Anna").Post("/lists", apptest.Object{"name": "Birthday 40", "occasion": "birthday"}), http.StatusCreated)
+	list := server.SignIn("Anna").CreateList(nil)
 
 	validPage := server.NewClient().Get("/l/" + *list.ShareToken)
 	invalidPage := server.NewClient().Get("/l/invalid")
@@ -82,7 +80,7 @@ func TestPage_FollowsAcceptLanguage(t *testing.T) {
 
 func TestPage_ShowsConfiguredStores(t *testing.T) {
 	t.Parallel()
-	page := fetchPage(t, apptest.NewServer(t, configureStores).NewClient(), "/l/token")
+	page := fetchPage(t, apptest.NewServer(t, withStores).NewClient(), "/l/token")
 
 	assert.Equal(t, []string{"https://apps.test/wishbow", "https://play.test/details?id=app.wishbow"},
 		collectAttributes(page, ".stores a", "href"))
@@ -127,7 +125,7 @@ func TestLegalRoutes_RedirectToOperator(t *testing.T) {
 
 func TestAppleAssociation_CoversShareAndInviteLinks(t *testing.T) {
 	t.Parallel()
-	response := apptest.NewServer(t, configureStores).NewClient().Get("/.well-known/apple-app-site-association")
+	response := apptest.NewServer(t, withStores).NewClient().Get("/.well-known/apple-app-site-association")
 
 	assert.Equal(t, "application/json", response.Header.Get("Content-Type"))
 	assert.JSONEq(t, `{"applinks": {"details": [
@@ -137,7 +135,7 @@ func TestAppleAssociation_CoversShareAndInviteLinks(t *testing.T) {
 
 func TestAssetLinks_NamesPackageAndCertificates(t *testing.T) {
 	t.Parallel()
-	response := apptest.NewServer(t, configureStores).NewClient().Get("/.well-known/assetlinks.json")
+	response := apptest.NewServer(t, withStores).NewClient().Get("/.well-known/assetlinks.json")
 
 	assert.JSONEq(t, `[{
 		"relation": ["delegate_permission/common.handle_all_urls"],

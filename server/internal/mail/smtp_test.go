@@ -19,7 +19,7 @@ import (
 
 const recipient = "anna@example.com"
 
-func useRelay(t *testing.T, relay *relay) apptest.Option {
+func withRelay(t *testing.T, relay *relay) apptest.Option {
 	t.Helper()
 	sender, err := mail.NewSMTPSender(relay.settings, relay.rootCAs)
 	require.NoError(t, err)
@@ -28,7 +28,7 @@ func useRelay(t *testing.T, relay *relay) apptest.Option {
 
 func newClient(t *testing.T, relay *relay) *apptest.Client {
 	t.Helper()
-	return apptest.NewServer(t, useRelay(t, relay)).NewClient()
+	return apptest.NewServer(t, withRelay(t, relay)).NewClient()
 }
 
 func postCodeRequest(client *apptest.Client) *apptest.Response {
@@ -102,7 +102,7 @@ func TestSMTP_OutageDoesNotUseUpLimits(t *testing.T) {
 	client := newClient(t, stoppedRelay)
 	postCodeRequest(client).RequireStatus(http.StatusServiceUnavailable)
 
-	recovered := client.Server.StartInstance(useRelay(t, startRelay(t, config.SMTPEncryptionSTARTTLS, nil)))
+	recovered := client.Server.StartInstance(withRelay(t, startRelay(t, config.SMTPEncryptionSTARTTLS, nil)))
 
 	postCodeRequest(client.WithServer(recovered)).RequireStatus(http.StatusOK)
 }

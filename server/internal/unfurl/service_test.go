@@ -117,11 +117,10 @@ func TestDetectLink_TitleSurvivesTwoEdits(t *testing.T) {
 		_, _ = w.Write([]byte(`<script type="application/ld+json">{"@type":"Product","name":"` +
 			"K\xfchlbox Gr\xf6\xdfe L" + ` &amp; 2.5\""}</script>`))
 	}})
-	list := apptest.Decode[api.ListDetail](anna.Post("/lists",
-		apptest.Object{"name": "Birthday", "occasion": "birthday", "timeZone": "UTC"}), http.StatusCreated)
+	list := anna.CreateList(nil)
 
 	details := detectLink(anna, shopURL+"/kettle")
-	item := apptest.Decode[api.Item](anna.Post("/lists/"+list.ID+"/items", apptest.Object{"title": details.Title}), http.StatusCreated)
+	item := anna.CreateItem(list.ID, apptest.Object{"title": details.Title})
 	for range 2 {
 		item = apptest.Decode[api.Item](anna.Patch("/items/"+item.ID, apptest.Object{"title": item.Title}), http.StatusOK)
 	}

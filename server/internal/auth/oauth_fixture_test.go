@@ -6,19 +6,13 @@ import (
 	"testing"
 
 	"github.com/PuerkitoBio/goquery"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/oauth2"
 
 	"wishbow/server/api"
-	"wishbow/server/internal/app"
 	"wishbow/server/internal/apptest"
 	"wishbow/server/internal/auth"
 	"wishbow/server/internal/auth/oidctest"
-	"wishbow/server/internal/config"
 )
-
-const codeVerifier = "verifier-of-the-app-with-at-least-43-characters"
 
 var browser = &http.Client{CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }}
 
@@ -29,40 +23,14 @@ type callback struct {
 	parameters url.Values
 }
 
-func startStandardProvider(t *testing.T) *oidctest.Provider {
-	t.Helper()
-	provider, err := oidctest.Start("standard", "Standard")
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, provider.Close()) })
-	return provider
-}
-
-func startAppleProvider(t *testing.T) *oidctest.Provider {
-	t.Helper()
-	provider, err := oidctest.StartApple("apple", "Apple")
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, provider.Close()) })
-	return provider
-}
-
-func useProviders(providers ...config.OIDCProvider) apptest.Option {
-	return func(settings *config.Config, _ *app.Dependencies) { settings.OIDCProviders = providers }
-}
-
 func newServerWithProvider(t *testing.T, provider *oidctest.Provider) *apptest.Server {
 	t.Helper()
-	return apptest.NewServer(t, useProviders(provider.Settings))
+	return apptest.NewServer(t, apptest.WithProviders(provider.Settings))
 }
 
 // newAccountForm fills in the provider's sign-in page.
 func newAccountForm(email string) url.Values {
 	return url.Values{"subject": {"subject-1"}, "email": {email}, "name": {"Anna Berg"}, "is_verified": {"true"}}
-}
-
-// requestStart starts a sign-in with the server's first provider.
-func requestStart(client *apptest.Client, redirectURI string) *apptest.Response {
-	query := url.Values{"codeChallenge": {oauth2.S256ChallengeFromVerifier(codeVerifier)}, "redirectUri": {redirectURI}}
-	return client.Get("/auth/oauth/" + client.Server.Config.OIDCProviders[0].ID + "/start?" + query.Encode())
 }
 
 func readLocation(t *testing.T, response *apptest.Response) *url.URL {
@@ -97,7 +65,7 @@ func submitProviderForm(t *testing.T, authorizationURL *url.URL, form url.Values
 
 func visitProvider(t *testing.T, client *apptest.Client, form url.Values) callback {
 	t.Helper()
-	return submitProviderForm(t, readLocation(t, requestStart(client, auth.AppRedirectURI)), form)
+	return submitProviderForm(t, readLocation(t, client.StartOAuth(auth.AppRedirectURI)), form)
 }
 
 // sendCallback returns the URL with which the server sends the browser back to the app.
@@ -110,8 +78,8 @@ func sendCallback(t *testing.T, client *apptest.Client, request callback) *url.U
 		"application/x-www-form-urlencoded", []byte(request.parameters.Encode())))
 }
 
-// authorize runs the browser's part of a sign-in and returns the grant code.
-func authorize(t *testing.T, client *apptest.Client, form url.Values) string {
+// obtainGrantCode runs the browser's part of a sign-in and returns the grant code.
+func obtainGrantCode(t *testing.T, client *apptest.Client, form url.Values) string {
 	t.Helper()
 	appURL := sendCallback(t, client, visitProvider(t, client, form))
 	require.True(t, appURL.Query().Has("code"), "returned to %s; log: %s", appURL, client.Server.Logs)
@@ -125,5 +93,5 @@ func exchangeCode(client *apptest.Client, code, verifier string) *apptest.Respon
 func signInWithProvider(t *testing.T, server *apptest.Server, form url.Values) api.Session {
 	t.Helper()
 	client := server.NewClient()
-	return apptest.Decode[api.Session](exchangeCode(client, authorize(t, client, form), codeVerifier), http.StatusOK)
+	return apptest.Decode[api.Session](exchangeCode(client, obtainGrantCode(t, client, form), apptest.CodeVerifier), http.StatusOK)
 }
