@@ -20,6 +20,9 @@ export async function startMemoryServer() {
       await interceptors.get(operationId)?.();
     }),
   );
+  // The app runs in this process. After a render that blocks the event loop for longer than the
+  // default timeout, the server would reset the idle connection that the next request is using.
+  httpServer.keepAliveTimeout = 0;
   const { terminateSockets } = attachLiveSockets(httpServer, state);
   let isReachable = true;
   httpServer.on('connection', connection => isReachable || connection.destroy());
