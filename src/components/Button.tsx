@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../hooks/useIsCompact';
 import { radius, size, spacing, tones, useColors, type ColorRole } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,8 @@ export interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
+  /** Also shows `icon` beside large text, as a sign-in provider's logo requires. */
+  isIconRequired?: boolean;
   isSmall?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
@@ -38,6 +41,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  isIconRequired = false,
   isSmall = false,
   isDisabled = false,
   isPending = false,
@@ -45,6 +49,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
+  // Large text needs the icon's width, and would leave it at the edge when the label wraps.
+  const isIconHidden = useHasLargeText() && !isIconRequired;
   const enabledColors: ButtonColors = VARIANT_COLORS[variant];
   const { background, foreground, border }: ButtonColors = isDisabled
     ? { background: enabledColors.background && 'surfaceInset', foreground: 'textTertiary' }
@@ -65,7 +71,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isPending && styles.hidden]}>
-        {icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
+        {icon && !isIconHidden && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
         <AppText
           variant={isSmall ? 'label' : 'bodyStrong'}
           color={foreground}

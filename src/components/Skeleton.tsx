@@ -34,7 +34,7 @@ export function Skeleton({ isInSheet, children }: PropsWithChildren<{ isInSheet?
   );
 }
 
-export function SkeletonBlock({ width, height }: { width?: DimensionValue; height: number }) {
+export function SkeletonShape({ width, height }: { width?: DimensionValue; height: number }) {
   const backgroundColor = useColors().placeholder;
   return <View style={[styles.block, { width, height, backgroundColor }]} />;
 }
@@ -42,19 +42,20 @@ export function SkeletonBlock({ width, height }: { width?: DimensionValue; heigh
 export function SkeletonRow({ tileSize = 44 }: { tileSize?: number }) {
   return (
     <Card style={styles.row}>
-      <SkeletonBlock width={tileSize} height={tileSize} />
+      <SkeletonShape width={tileSize} height={tileSize} />
       <View style={styles.lines}>
-        <SkeletonBlock width="62%" height={14} />
-        <SkeletonBlock width="40%" height={12} />
+        <SkeletonShape width="62%" height={14} />
+        <SkeletonShape width="40%" height={12} />
       </View>
     </Card>
   );
 }
 
-export function RowsSkeleton() {
+export function RowsSkeleton({ hasSummaryCard = false }: { hasSummaryCard?: boolean }) {
   return (
     <Skeleton>
-      <SkeletonBlock width="45%" height={14} />
+      {hasSummaryCard && <SkeletonShape height={108} />}
+      <SkeletonShape width="45%" height={14} />
       <SkeletonRow />
       <SkeletonRow />
       <SkeletonRow />

@@ -7,8 +7,8 @@ const IsDarkContext = createContext(false);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const preference = useAppSelector(state => state.preferences.theme);
-  const systemScheme = useColorScheme();
-  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  const deviceColorScheme = useColorScheme();
+  const isDark = (preference === 'system' ? deviceColorScheme : preference) === 'dark';
   return (
     <IsDarkContext value={isDark}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

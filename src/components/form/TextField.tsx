@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import {
   fonts,
   MAX_FONT_SCALE,
@@ -10,6 +10,8 @@ import {
   type Colors,
 } from '../../theme';
 import { ControlFrame, Field, type FieldProps } from './Field';
+
+const MULTILINE_MIN_HEIGHT = 92;
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -29,6 +31,8 @@ export function TextField({
   const colors = useColors();
   const isDark = useIsDark();
   const [isFocused, setIsFocused] = useState(false);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const multilineStyle = [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }];
   return (
     <Field label={label} isOptional={isOptional} counter={counter} error={error}>
       <ControlFrame isFocused={isFocused} hasError={Boolean(error)}>
@@ -44,7 +48,7 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[styles.input, inputProps.multiline && multilineStyle, style]}
         />
         {trailing}
       </ControlFrame>
@@ -67,7 +71,6 @@ const createStyles = (colors: Colors) =>
       outlineWidth: 0,
     },
     multiline: {
-      minHeight: 92,
       paddingTop: 14,
       paddingBottom: 14,
       lineHeight: 21,

@@ -25,6 +25,7 @@ function ProviderButton({ provider }: { provider: Schemas['AuthProvider'] }) {
       <Button
         variant="secondary"
         icon={ICON_BY_PROVIDER_ID[provider.id] ?? 'account-circle-outline'}
+        isIconRequired
         label={t('signIn.continueWith', { provider: provider.name })}
         isDisabled={isOffline}
         isPending={signIn.isPending}

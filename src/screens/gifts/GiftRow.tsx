@@ -11,17 +11,19 @@ interface GiftRowProps {
   list: Pick<ListSummary, 'id' | 'occasion'>;
   item: Schemas['ReservedItem'];
   qty: number;
+  isHost?: boolean;
   trailing?: ReactNode;
 }
 
-export function GiftRow({ list, item, qty, trailing }: GiftRowProps) {
+export function GiftRow({ list, item, qty, isHost = false, trailing }: GiftRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
   const hasLargeText = useHasLargeText();
   const price = item.priceAmount && formatPrice(item.priceAmount, item.currency);
   const quantityText = price ? `${qty} × ${price}` : t('item.quantity', { qty });
-  const details = [qty > 1 ? quantityText : price, item.isArchived && t('item.noLongerNeeded')];
+  const archivedText = t(isHost ? 'item.archived' : 'item.noLongerNeeded');
+  const details = [qty > 1 ? quantityText : price, item.isArchived && archivedText];
   return (
     <Row
       leading={!hasLargeText && <ItemThumbnail url={item.thumbnailUrl} occasion={list.occasion} />}

@@ -41,7 +41,7 @@ export function GiverCard({ list, giver }: { list: ListDetail; giver: Giver }) {
           }
         />
         {giver.gifts.map(({ item, qty }) => (
-          <GiftRow key={item.id} list={list} item={item} qty={qty} />
+          <GiftRow key={item.id} list={list} item={item} qty={qty} isHost />
         ))}
       </RowGroup>
       <RequestError error={request.error} />

@@ -89,7 +89,7 @@ export function GiversScreen({ route }: ScreenProps<'Givers'>) {
       {resource.data ? (
         <Givers list={resource.data} resource={resource} />
       ) : (
-        <LoadState resource={resource} skeleton={<RowsSkeleton />} />
+        <LoadState resource={resource} skeleton={<RowsSkeleton hasSummaryCard />} />
       )}
     </Screen>
   );

@@ -105,7 +105,7 @@ export function MyGiftsScreen() {
       {resource.data ? (
         <MyGifts reservations={resource.data} resource={resource} />
       ) : (
-        <LoadState resource={resource} skeleton={<RowsSkeleton />} />
+        <LoadState resource={resource} skeleton={<RowsSkeleton hasSummaryCard />} />
       )}
     </Screen>
   );

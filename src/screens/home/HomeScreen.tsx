@@ -7,7 +7,7 @@ import { LoadState, RefreshErrorBanner } from '../../components/LoadState';
 import { NoticeBanners } from '../../components/NoticeBanners';
 import { Screen, useContentStyle } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Skeleton, SkeletonBlock, SkeletonRow } from '../../components/Skeleton';
+import { Skeleton, SkeletonShape, SkeletonRow } from '../../components/Skeleton';
 import { StatusView } from '../../components/StatusView';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -23,7 +23,7 @@ const MAX_NOTICE_COUNT = 3;
 
 const skeleton = (
   <Skeleton>
-    <SkeletonBlock height={192} />
+    <SkeletonShape height={192} />
     <SkeletonRow tileSize={64} />
     <SkeletonRow tileSize={64} />
     <SkeletonRow tileSize={64} />

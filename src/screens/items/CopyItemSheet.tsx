@@ -40,7 +40,13 @@ export function CopyItemSheet({ item }: { item: Item }) {
   return (
     <>
       <SheetTitle title={t('item.copy.title')} />
-      <RequestError error={copy.error ?? (targetLists ? undefined : hostedLists.error)} />
+      <RequestError error={copy.error} />
+      {!targetLists && Boolean(hostedLists.error) && (
+        <>
+          <RequestError error={hostedLists.error} />
+          <Button icon="refresh" label={t('common.retry')} onPress={hostedLists.refetch} />
+        </>
+      )}
       {!targetLists && !hostedLists.error && (
         <Skeleton isInSheet>
           <SkeletonRow />

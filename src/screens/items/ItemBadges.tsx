@@ -53,7 +53,7 @@ export function ReservedByBadge({ item }: { item: Item }) {
   const { t } = useTranslation();
   const [first] = item.reservations;
   if (!first) {
-    return null;
+    return <Badge label={t('item.unreserved')} />;
   }
   const otherCount = new Set(item.reservations.map(({ guestId, id }) => guestId ?? id)).size - 1;
   const name = `${first.guestName ?? t('item.aGuest')}${otherCount > 0 ? ` +${otherCount}` : ''}`;

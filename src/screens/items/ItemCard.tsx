@@ -28,6 +28,7 @@ interface ItemCardProps {
   item: Item;
   occasion: Occasion;
   isHost: boolean;
+  isRevealed: boolean;
 }
 
 function GuestAction({ item }: { item: Item }) {
@@ -55,7 +56,12 @@ function GuestAction({ item }: { item: Item }) {
   );
 }
 
-export const ItemCard = memo(function ItemCardView({ item, occasion, isHost }: ItemCardProps) {
+export const ItemCard = memo(function ItemCardView({
+  item,
+  occasion,
+  isHost,
+  isRevealed,
+}: ItemCardProps) {
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
   const hasLargeText = useHasLargeText();
@@ -92,7 +98,7 @@ export const ItemCard = memo(function ItemCardView({ item, occasion, isHost }: I
       </Touchable>
       {/* The key resets the pending state when the grid reuses this card for another item. */}
       <PopOnChange key={item.id} value={hasReservations}>
-        {(!isHost || hasReservations) && (
+        {(!isHost || isRevealed) && (
           <View style={[styles.action, isHost && styles.hostAction]}>
             {isHost ? <ReservedByBadge item={item} /> : <GuestAction item={item} />}
           </View>

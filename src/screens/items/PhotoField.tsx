@@ -8,6 +8,7 @@ import { ItemImage } from '../../components/ItemImage';
 import { useSheet } from '../../components/SheetProvider';
 import { Touchable } from '../../components/Touchable';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useHasLargeText } from '../../hooks/useIsCompact';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { radius, spacing, useStyles, type Colors } from '../../theme';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
@@ -31,6 +32,7 @@ function UploadError({ upload: { error, photo, run } }: { upload: PhotoUpload })
     <Banner
       icon="alert-circle-outline"
       tone="danger"
+      title={t('photo.uploadFailed')}
       message={getErrorMessage(error)}
       action={canRetry ? { label: t('common.retry'), onPress: () => run(photo) } : undefined}
     />
@@ -42,6 +44,7 @@ export function PhotoField({ imageUrl, occasion, upload, onRemove }: PhotoFieldP
   const styles = useStyles(createStyles);
   const sheet = useSheet();
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const percent = Math.round(upload.progress * 100);
   const actionLabel = t(imageUrl ? 'photo.change' : 'photo.add');
   const label = upload.isPending ? t('photo.uploading', { percent }) : actionLabel;
@@ -64,7 +67,7 @@ export function PhotoField({ imageUrl, occasion, upload, onRemove }: PhotoFieldP
           occasion={occasion}
           artSize={72}
           isDimmed={upload.isPending}
-          style={[styles.image, !url && styles.emptyImage]}
+          style={[styles.image, hasLargeText && styles.imageAboveLabel, !url && styles.emptyImage]}
         />
         <View style={styles.action}>
           <Badge tone="surface" icon="camera-outline" label={label} />
@@ -80,6 +83,7 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     field: { overflow: 'hidden', borderRadius: radius.card },
     image: { height: 156, padding: spacing.md },
+    imageAboveLabel: { height: 204, paddingBottom: 60 },
     emptyImage: { backgroundColor: colors.surfaceInset },
     action: { position: 'absolute', right: 10, bottom: 10, maxWidth: '90%' },
     progress: { position: 'absolute', bottom: 0, height: 4, backgroundColor: colors.accent },

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { LoadState } from '../../components/LoadState';
 import { Screen } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonShape } from '../../components/Skeleton';
 import { StatusView } from '../../components/StatusView';
 import { useList } from '../../hooks/useResources';
 
@@ -24,9 +24,9 @@ interface WithItemProps {
 
 const skeleton = (
   <Skeleton>
-    <SkeletonBlock height={260} />
-    <SkeletonBlock width="70%" height={24} />
-    <SkeletonBlock width="30%" height={24} />
+    <SkeletonShape height={260} />
+    <SkeletonShape width="70%" height={24} />
+    <SkeletonShape width="30%" height={24} />
   </Skeleton>
 );
 

@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { useSheet } from '../../components/SheetProvider';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useIsCompact';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme';
 import { getNextDay } from '../../utils/dates';
@@ -22,6 +23,7 @@ import { ListMessage } from './ListMessage';
 
 function ActionTile({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const color = isOffline ? 'textTertiary' : 'textPrimary';
   return (
     <Touchable
@@ -30,7 +32,7 @@ function ActionTile({ icon, label, onPress }: { icon: IconName; label: string; o
       onPress={onPress}
       style={isOffline && styles.disabled}
     >
-      <Card style={styles.actionCard}>
+      <Card style={[styles.actionCard, hasLargeText && styles.fullWidthCard]}>
         <Icon name={icon} size={20} color={color} />
         <AppText variant="label" color={color}>
           {label}
@@ -81,10 +83,11 @@ export function HostPanel({ list }: { list: ListDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheet = useSheet();
+  const hasLargeText = useHasLargeText();
   const listId = list.id;
   return (
     <>
-      <ButtonRow>
+      <ButtonRow sizing={hasLargeText ? 'full' : 'equal'}>
         <ActionTile
           icon="qrcode"
           label={t('common.share')}
@@ -116,5 +119,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  fullWidthCard: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14 },
   disabled: { opacity: 0.6 },
 });

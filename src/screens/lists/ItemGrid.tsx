@@ -31,14 +31,17 @@ function EmptyGrid({ filter, isHost }: { filter: ItemFilter; isHost: boolean }) 
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const roleKey = isHost ? 'host' : 'guest';
-  const key = filter === 'available' || filter === 'mine' ? filter : roleKey;
+  const isFiltered = filter === 'available' || filter === 'mine';
+  const key = isFiltered ? filter : roleKey;
   return (
-    <StatusMessage
-      icon="gift-outline"
-      isSmall={isCompact}
-      title={t(`list.empty.${key}.title`)}
-      message={t(`list.empty.${key}.message`)}
-    />
+    <View style={isFiltered && styles.emptyFilter}>
+      <StatusMessage
+        icon="gift-outline"
+        isSmall={isCompact}
+        title={t(`list.empty.${key}.title`)}
+        message={t(`list.empty.${key}.message`)}
+      />
+    </View>
   );
 }
 
@@ -49,15 +52,15 @@ export function ItemGrid({ list, resource, onScroll }: ItemGridProps) {
   const refreshControl = useRefreshControl(resource.refetch);
   const selection = useItemSelection(list);
   const isHost = list.role !== 'guest';
-  const { occasion } = list;
+  const { occasion, isRevealed } = list;
 
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
       <View style={styles.cell}>
-        <ItemCard item={item} occasion={occasion} isHost={isHost} />
+        <ItemCard item={item} occasion={occasion} isHost={isHost} isRevealed={isRevealed} />
       </View>
     ),
-    [isHost, occasion],
+    [isHost, isRevealed, occasion],
   );
 
   return (
@@ -98,5 +101,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: CELL_PADDING,
   },
+  emptyFilter: { marginTop: spacing.xl },
   cell: { flexGrow: 1, padding: CELL_PADDING },
 });

@@ -6,14 +6,14 @@ import { Confirmation } from '../../components/Confirmation';
 import { FormLayout } from '../../components/form/FormLayout';
 import { Hint } from '../../components/Hint';
 import { useSheet } from '../../components/SheetProvider';
+import { requestNotificationPermission } from '../../features/notificationThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { getNextDay } from '../../utils/dates';
 import { predictIsRevealed, trimListFields, type ListFields } from './listFields';
 import { ListFormFields } from './ListFormFields';
-import { requestNotificationPermission } from '../../features/notificationThunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 interface ListFormProps {
   initialFields: ListFields;
@@ -38,6 +38,7 @@ function RevealHint({ eventDate, isRevealed }: { eventDate: string | null; isRev
   return <Hint icon="eye-off-outline" text={text} />;
 }
 
+/** The list's fields, below `children`. */
 export function ListForm({
   initialFields,
   isRevealed,
@@ -92,9 +93,9 @@ export function ListForm({
       error={save.error}
       onSubmit={handleSubmit(confirmAndSave)}
     >
+      {children}
       <ListFormFields control={control} />
       <RevealHint eventDate={eventDate} isRevealed={willBeRevealed} />
-      {children}
       {props.renderExitAction?.(disableGuard)}
     </FormLayout>
   );

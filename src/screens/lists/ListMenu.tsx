@@ -16,10 +16,10 @@ export function ListMenu({ list }: { list: ListDetail }) {
   const isOffline = useIsOffline();
   const isHost = list.role !== 'guest';
 
-  const closeAnd = (navigate: () => void) => () => {
+  function closeAndNavigate(navigate: () => void) {
     sheet.close();
     navigate();
-  };
+  }
 
   return (
     <>
@@ -30,7 +30,9 @@ export function ListMenu({ list }: { list: ListDetail }) {
             icon="swap-vertical"
             title={t('reorder.title')}
             isDisabled={isOffline}
-            onPress={closeAnd(() => navigation.navigate('ReorderItems', { listId: list.id }))}
+            onPress={() =>
+              closeAndNavigate(() => navigation.navigate('ReorderItems', { listId: list.id }))
+            }
           />
         )}
         {isHost && list.isRevealed && list.items.some(isAvailable) && (
@@ -38,14 +40,16 @@ export function ListMenu({ list }: { list: ListDetail }) {
             icon="playlist-plus"
             title={t('givers.startNewList')}
             isDisabled={isOffline}
-            onPress={closeAnd(() => navigation.navigate('NewList', { sourceListId: list.id }))}
+            onPress={() =>
+              closeAndNavigate(() => navigation.navigate('NewList', { sourceListId: list.id }))
+            }
           />
         )}
         {!isHost && (
           <Row
             icon="gift-outline"
             title={t('gifts.title')}
-            onPress={closeAnd(() => navigation.navigate('MyGifts'))}
+            onPress={() => closeAndNavigate(() => navigation.navigate('MyGifts'))}
           />
         )}
         {list.role === 'owner' ? (

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { Skeleton, SkeletonShape } from '../../components/Skeleton';
 import { spacing } from '../../theme';
 
 export function ListSkeleton() {
   const card = (
     <Card style={styles.card}>
-      <SkeletonBlock height={124} />
-      <SkeletonBlock width="80%" height={14} />
-      <SkeletonBlock width="40%" height={14} />
+      <SkeletonShape height={124} />
+      <SkeletonShape width="80%" height={14} />
+      <SkeletonShape width="40%" height={14} />
     </Card>
   );
   const cardRow = (
@@ -19,10 +19,10 @@ export function ListSkeleton() {
   );
   return (
     <Skeleton>
-      <SkeletonBlock width="35%" height={12} />
-      <SkeletonBlock width="60%" height={30} />
-      <SkeletonBlock width="45%" height={22} />
-      <SkeletonBlock height={64} />
+      <SkeletonShape width="35%" height={12} />
+      <SkeletonShape width="60%" height={30} />
+      <SkeletonShape width="45%" height={22} />
+      <SkeletonShape height={64} />
       {cardRow}
       {cardRow}
     </Skeleton>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
-import { Hint } from '../../components/Hint';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
@@ -29,9 +29,9 @@ export function NewListScreen({ navigation, route }: ScreenProps<'NewList'>) {
         }
       >
         {sourceList && (
-          <Hint
+          <Banner
             icon="content-copy"
-            text={t('listForm.copyHint', {
+            message={t('listForm.copyHint', {
               count: sourceList.items.filter(isAvailable).length,
               name: sourceList.name,
             })}

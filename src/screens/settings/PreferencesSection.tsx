@@ -15,7 +15,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-const LANGUAGES: LanguagePreference[] = ['system', 'en', 'de'];
+const LANGUAGE_PREFERENCES: LanguagePreference[] = ['system', 'en', 'de'];
 
 function NotificationPermissionBanner() {
   const { t } = useTranslation();
@@ -53,7 +53,10 @@ export function PreferencesSection({ remindersEnabled }: { remindersEnabled: boo
   });
 
   function openLanguageOptions() {
-    const options = LANGUAGES.map(value => ({ value, label: t(`settings.languages.${value}`) }));
+    const options = LANGUAGE_PREFERENCES.map(value => ({
+      value,
+      label: t(`settings.languages.${value}`),
+    }));
     sheet.open(
       <OptionList
         title={t('settings.language')}

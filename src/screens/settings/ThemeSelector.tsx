@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { themeSelected } from '../../features/preferencesSlice';
+import { useHasLargeText } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radius, size, spacing, useStyles, type Colors } from '../../theme';
 
@@ -18,9 +19,14 @@ export function ThemeSelector() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
+  const hasLargeText = useHasLargeText();
   const selectedTheme = useAppSelector(state => state.preferences.theme);
   return (
-    <Card role="radiogroup" aria-label={t('settings.appearance')} style={styles.selector}>
+    <Card
+      role="radiogroup"
+      aria-label={t('settings.appearance')}
+      style={[styles.selector, !hasLargeText && styles.row]}
+    >
       {THEMES.map(({ theme, icon }) => {
         const isSelected = theme === selectedTheme;
         const color = isSelected ? 'onAccentTint' : 'textSecondary';
@@ -45,7 +51,8 @@ export function ThemeSelector() {
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    selector: { flexDirection: 'row', flexWrap: 'wrap', padding: 5 },
+    selector: { padding: 5 },
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
     option: {
       flexGrow: 1,
       flexDirection: 'row',

@@ -40,10 +40,10 @@ function Cohosts({ list, hosts, invites, resource }: CohostsProps) {
   const refreshControl = useRefreshControl(resource.refetch);
   const [createInvite] = useCreateInviteMutation();
   const runWithClientId = useClientId();
-  const openInvite = (invite: Invite) =>
+  const showInviteSheet = (invite: Invite) =>
     sheet.open(<InviteSheet invite={invite} listName={list.name} />);
   const creation = useAsyncAction(async () => {
-    openInvite(
+    showInviteSheet(
       await runWithClientId(id => createInvite({ listId: list.id, data: { id } }).unwrap()),
     );
   });
@@ -72,7 +72,7 @@ function Cohosts({ list, hosts, invites, resource }: CohostsProps) {
                 })}
                 trailingIcon="share-variant-outline"
                 isDisabled={isOffline}
-                onPress={() => openInvite(invite)}
+                onPress={() => showInviteSheet(invite)}
               />
             ))}
           </RowGroup>

@@ -6,7 +6,7 @@ import { Art } from '../../components/Art';
 import { radius, spacing, useColors } from '../../theme';
 import { QrCode } from './QrCode';
 
-const CARD_WIDTH = 268;
+const QR_CARD_WIDTH = 268;
 const CODE_SIZE = 220;
 
 /** The list's QR code as the share sheet shows it. */
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   card: {
     alignSelf: 'center',
     alignItems: 'center',
-    width: CARD_WIDTH,
+    width: QR_CARD_WIDTH,
     gap: 10,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
