@@ -79,6 +79,13 @@ export class SceneDriver {
     await this.page.getByRole('radio', { name: this.t(key) }).click();
   }
 
+  async toggle(key: ParseKeys) {
+    await this.page
+      .getByRole('checkbox', { name: this.t(key) })
+      .first()
+      .click();
+  }
+
   /** A notice above a list's card has the same title, so the last match is the card. */
   async openCard(title: string) {
     await this.waitUntilStable();

@@ -45,6 +45,14 @@ export const accountScenes: Scenes = {
     await app.capture('settings-offline');
   },
 
+  async 'settings with a failed export'(app, { lena }) {
+    await app.open(lena);
+    await app.press('settings.title');
+    await app.failRequests('**/me/export');
+    await app.press('settings.export');
+    await app.capture('settings-export-error');
+  },
+
   async 'settings with a long name'(app, { extremeHost }) {
     await app.open(extremeHost);
     await app.press('settings.title');

@@ -7,9 +7,17 @@ export const giftsScenes: Scenes = {
     await app.open(mira);
     await app.press('gifts.title');
     await app.capture('my-gifts');
+    await app.failRequests('**/reservations/*');
+    await app.toggle('gifts.bought');
+    await app.capture('my-gifts-save-error');
+    await app.goOffline();
+    await app.capture('my-gifts-offline');
     await app.open(extremeGuest);
     await app.press('gifts.title');
     await app.capture('my-gifts-extreme');
+    await app.failRequests('**/me/notices/*');
+    await app.press('common.dismiss');
+    await app.capture('my-gifts-notice-error');
   },
 
   async 'givers after the reveal'(app, { lena, extremeHost }) {
@@ -24,6 +32,17 @@ export const giftsScenes: Scenes = {
     await app.openCard('Kindergeburtstag');
     await app.press('givers.open');
     await app.capture('givers-extreme');
+  },
+
+  async 'givers without a working server'(app, { lena }) {
+    await app.open(lena);
+    await app.openCard('Our first flat');
+    await app.press('givers.open');
+    await app.failRequests('**/thanks');
+    await app.toggle('givers.thanked');
+    await app.capture('givers-save-error');
+    await app.goOffline();
+    await app.capture('givers-offline');
   },
 
   async 'no gifts'(app, { api }) {

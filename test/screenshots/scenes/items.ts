@@ -33,6 +33,37 @@ export const itemsScenes: Scenes = {
     await app.capture('item-delete-confirmation');
   },
 
+  async 'item actions without a working server'(app, { lena }) {
+    await app.open(lena);
+    await app.openCard('Birthday 40');
+    await app.openCard('Wireless headphones');
+    await app.failRequests('**/items/**');
+    await app.press('common.more');
+    await app.pressInSheet('item.archive');
+    await app.capture('item-menu-error');
+    await app.pressInSheet('item.copy.action');
+    await app.openCard('Some day');
+    await app.capture('item-copy-error');
+    await app.closeSheet();
+    await app.goOffline();
+    await app.press('common.more');
+    await app.capture('item-menu-offline');
+  },
+
+  async 'archived item'(app, { api }) {
+    const { host, list, item } = await arrangeSharedList(api);
+    await host.updateItem(item, { isArchived: true });
+    await app.open(host);
+    await app.openCard(list.name);
+    await app.choose('list.filters.archived');
+    await app.capture('list-archived');
+    await app.openCard(item.title);
+    await app.capture('item-archived');
+    await app.press('common.more');
+    await app.pressInSheet('item.copy.action');
+    await app.capture('item-copy-empty');
+  },
+
   async 'item with extreme content'(app, { extremeHost, extremeGuest }) {
     await app.open(extremeGuest);
     await app.openCard(LONG.listName);

@@ -1,3 +1,6 @@
+import { DateTime } from 'luxon';
+import { TIME_ZONE } from '../../../dev/dates';
+import { pressSheetButton } from '../../e2e/harness/actions';
 import { LONG } from '../sampleData';
 import type { Scenes } from './types';
 
@@ -27,6 +30,19 @@ export const listEditorScenes: Scenes = {
     await app.press('form.removeDate');
     await app.press('common.saveChanges');
     await app.capture('list-editor-hide-confirmation');
+  },
+
+  async 'choosing a past date'(app, { lena }) {
+    const pastDate = DateTime.now().setZone(TIME_ZONE).minus({ months: 1 });
+    await app.open(lena);
+    await app.openCard('Some day');
+    await app.press('common.edit');
+    await app.press('form.chooseDate');
+    await pressSheetButton(app.page, 'Previous month');
+    await pressSheetButton(app.page, pastDate.toFormat('yyyy-MM-dd'));
+    await app.pressInSheet('common.done');
+    await app.press('common.saveChanges');
+    await app.capture('list-editor-past-date-confirmation');
   },
 
   async 'editing a list with extreme content'(app, { extremeHost }) {

@@ -95,5 +95,10 @@ export const listsScenes: Scenes = {
     await app.capture('reorder');
     await pressButton(app.page, app.t('reorder.move', { title: 'Instant camera' }));
     await app.capture('reorder-menu');
+    await app.failRequests('**/position');
+    await app.pressInSheet('reorder.toTop');
+    await app.capture('reorder-error');
+    await app.goOffline();
+    await app.capture('reorder-offline');
   },
 };
