@@ -93,13 +93,12 @@ func TestContention_AcceptsNoReservationBeyondQuantity(t *testing.T) {
 
 func (c *contention) createLists(owner, cohost *apptest.Client) {
 	for range listCount {
-		list := createList(owner)
-		invite := apptest.Decode[api.Invite](owner.Post("/lists/"+list.ID+"/invites", apptest.Object{}), http.StatusCreated)
-		cohost.Post("/invites/"+invite.Token+"/accept", nil).RequireStatus(http.StatusOK)
+		list := owner.CreateList(nil)
+		owner.AddCohost(list.ID, cohost)
 		c.lists = append(c.lists, list)
 	}
 	for slot := range slotCount {
-		c.slots[slot].Store(createItem(owner, c.lists[slot%listCount].ID, maxQuantity))
+		c.slots[slot].Store(owner.CreateItem(c.lists[slot%listCount].ID, apptest.Object{"title": "Wine glass", "quantity": maxQuantity}).ID)
 	}
 }
 

@@ -42,7 +42,7 @@ func TestDatabaseRestart_ClosesSocketsAndResumesLiveUpdates(t *testing.T) {
 	database := startCluster(t)
 	setup := newSetupServerOnCluster(t, database)
 	host := setup.SignIn("Anna")
-	list := createList(host)
+	list := host.CreateList(nil)
 	guest := joinLists(setup.SignIn("Gina"), list)
 	processes := startProcesses(t, setup, 2)
 	socketProcess, writeProcess := processes[0], processes[1]

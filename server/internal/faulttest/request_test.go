@@ -61,19 +61,9 @@ func buildReservationRequest(guest *apptest.Client, itemID string, qty int) (cre
 	return request{guest, http.MethodPost, "/items/" + itemID + "/reservations", body}, reservationID
 }
 
-func createList(host *apptest.Client) api.ListDetail {
-	return apptest.Decode[api.ListDetail](host.Post("/lists", apptest.Object{"name": "Wedding", "occasion": "wedding"}), http.StatusCreated)
-}
-
-func createItem(host *apptest.Client, listID string, quantity int) (itemID string) {
-	creation, itemID := buildItemRequest(host, listID, quantity)
-	host.Post(creation.path, creation.body).RequireStatus(http.StatusCreated)
-	return itemID
-}
-
 func joinLists(guest *apptest.Client, lists ...api.ListDetail) *apptest.Client {
 	for _, list := range lists {
-		guest.Get("/join/" + *list.ShareToken).RequireStatus(http.StatusOK)
+		guest.JoinList(list)
 	}
 	return guest
 }

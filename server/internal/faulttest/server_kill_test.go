@@ -8,6 +8,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wishbow/server/internal/apptest"
 )
 
 func TestServerKill_LosesAndDuplicatesNoWriteUnderLoad(t *testing.T) {
@@ -39,8 +41,9 @@ func TestServerKill_RetryAfterUnansweredCommitReturnsSameReservation(t *testing.
 	setup := newSetupServer(t)
 	process := startProcesses(t, setup, 1)[0]
 	host := setup.SignIn("Anna")
-	list := createList(host)
-	creation, reservationID := buildReservationRequest(joinLists(setup.SignIn("Gina"), list), createItem(host, list.ID, 1), 1)
+	list := host.CreateList(nil)
+	item := host.CreateItem(list.ID, apptest.Object{"title": "Teapot"})
+	creation, reservationID := buildReservationRequest(joinLists(setup.SignIn("Gina"), list), item.ID, 1)
 	require.NoError(t, setup.DB.Exec(pauseCommitSQL).Error)
 	lockHolder := setup.DB.Begin()
 	defer lockHolder.Rollback()

@@ -45,7 +45,7 @@ func startWriteLoad(t *testing.T, setup *apptest.Server, process *serverProcess)
 	t.Cleanup(load.stop)
 	for index := range writerCount {
 		host := setup.SignIn(fmt.Sprint("Host", index))
-		list := createList(host)
+		list := host.CreateList(nil)
 		guest := joinLists(setup.SignIn(fmt.Sprint("Guest", index)), list)
 		load.writers.Go(func() {
 			for cycleIndex := 0; !load.isStopping.Load() && !t.Failed(); cycleIndex++ {

@@ -22,7 +22,7 @@ func TestReservation_ReachesGuestOnAnotherInstance(t *testing.T) {
 	f := newFixture(t)
 	socket := f.addGuest("Hugo").WithServer(f.server.StartInstance()).OpenSocket()
 
-	f.reserveItem(f.guest)
+	f.guest.ReserveItem(f.item, 1)
 
 	assert.Equal(t, f.buildEvents("reservations_changed"), socket.DrainEvents())
 }
@@ -44,7 +44,7 @@ func TestEvents_DoNotReachNonMember(t *testing.T) {
 	socket := f.server.SignIn("Nora").OpenSocket()
 
 	f.addItem()
-	f.reserveItem(f.guest)
+	f.guest.ReserveItem(f.item, 1)
 
 	assert.Empty(t, socket.DrainEvents())
 }
@@ -54,7 +54,7 @@ func TestEvents_ReachGuestWhoJoinsAfterConnecting(t *testing.T) {
 	f := newFixture(t)
 	lateGuest := f.server.SignIn("Hugo")
 	socket := lateGuest.OpenSocket()
-	lateGuest.Get("/join/" + *f.list.ShareToken).RequireStatus(http.StatusOK)
+	lateGuest.JoinList(f.list)
 
 	f.addItem()
 
@@ -76,11 +76,11 @@ func TestEvents_AreNotSentOnRollback(t *testing.T) {
 func TestReservation_DoesNotReachHostsBeforeReveal(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	cohostSocket := f.makeCohost(f.server.SignIn("Ben")).OpenSocket()
+	cohostSocket := f.host.AddCohost(f.list.ID, f.server.SignIn("Ben")).OpenSocket()
 	ownerSocket := f.host.OpenSocket()
 	f.server.Clock.Set(f.list.RevealAt.Add(-time.Second))
 
-	reservation := f.reserveItem(f.guest)
+	reservation := f.guest.ReserveItem(f.item, 1)
 	f.guest.Delete("/reservations/" + reservation.ID).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, ownerSocket.DrainEvents())
@@ -93,7 +93,7 @@ func TestReservation_DoesNotReachHostOfUndatedList(t *testing.T) {
 	f.host.Patch("/lists/"+f.list.ID, apptest.Object{"eventDate": nil}).RequireStatus(http.StatusOK)
 	socket := f.host.OpenSocket()
 
-	f.reserveItem(f.guest)
+	f.guest.ReserveItem(f.item, 1)
 
 	assert.Empty(t, socket.DrainEvents())
 }
@@ -103,10 +103,10 @@ func TestReservation_StopsReachingGuestWhoBecomesCohost(t *testing.T) {
 	f := newFixture(t)
 	futureCohost := f.addGuest("Ben")
 	socket := futureCohost.OpenSocket()
-	f.makeCohost(futureCohost)
+	f.host.AddCohost(f.list.ID, futureCohost)
 	socket.DrainEvents()
 
-	f.reserveItem(f.guest)
+	f.guest.ReserveItem(f.item, 1)
 
 	assert.Empty(t, socket.DrainEvents())
 }
@@ -117,7 +117,7 @@ func TestReservation_ReachesHostAfterReveal(t *testing.T) {
 	socket := f.host.OpenSocket()
 	f.server.Clock.Set(*f.list.RevealAt)
 
-	f.reserveItem(f.guest)
+	f.guest.ReserveItem(f.item, 1)
 
 	assert.Equal(t, f.buildEvents("reservations_changed"), socket.DrainEvents())
 }
@@ -144,7 +144,7 @@ func TestBurst_IsCoalescedWithoutDelayingListChanges(t *testing.T) {
 	socket := f.guest.WithServer(instance).OpenSocket()
 
 	for range 20 {
-		f.reserveItem(f.guest)
+		f.guest.ReserveItem(f.item, 1)
 	}
 	f.addItem()
 
@@ -165,7 +165,7 @@ func TestResetLink_SendsGuestOneAccessLostAndNothingAfter(t *testing.T) {
 func TestRemoveCohost_SendsOneAccessLostAndNothingAfter(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	cohost := f.makeCohost(f.server.SignIn("Ben"))
+	cohost := f.host.AddCohost(f.list.ID, f.server.SignIn("Ben"))
 	socket := cohost.OpenSocket()
 
 	f.host.Delete("/lists/" + f.list.ID + "/members/" + cohost.User.ID).RequireStatus(http.StatusNoContent)

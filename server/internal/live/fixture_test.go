@@ -1,7 +1,6 @@
 package live_test
 
 import (
-	"net/http"
 	"testing"
 
 	"wishbow/server/api"
@@ -24,32 +23,20 @@ func newFixture(t *testing.T) fixture {
 
 func createFixture(server *apptest.Server) fixture {
 	f := fixture{server: server, host: server.SignIn("Anna")}
-	creation := apptest.Object{"name": "Wedding", "occasion": "wedding", "eventDate": "2030-04-03"}
-	f.list = apptest.Decode[api.ListDetail](f.host.Post("/lists", creation), http.StatusCreated)
+	f.list = f.host.CreateList(apptest.Object{"eventDate": "2030-04-03"})
 	f.item = f.addItem()
 	f.guest = f.addGuest("Gina")
 	return f
 }
 
 func (f fixture) addItem() api.Item {
-	creation := apptest.Object{"title": "Wine glass", "quantity": 99}
-	return apptest.Decode[api.Item](f.host.Post("/lists/"+f.list.ID+"/items", creation), http.StatusCreated)
+	return f.host.CreateItem(f.list.ID, apptest.Object{"title": "Wine glass", "quantity": 99})
 }
 
 func (f fixture) addGuest(name string) *apptest.Client {
 	guest := f.server.SignIn(name)
-	guest.Get("/join/" + *f.list.ShareToken).RequireStatus(http.StatusOK)
+	guest.JoinList(f.list)
 	return guest
-}
-
-func (f fixture) makeCohost(client *apptest.Client) *apptest.Client {
-	invite := apptest.Decode[api.Invite](f.host.Post("/lists/"+f.list.ID+"/invites", apptest.Object{}), http.StatusCreated)
-	client.Post("/invites/"+invite.Token+"/accept", nil).RequireStatus(http.StatusOK)
-	return client
-}
-
-func (f fixture) reserveItem(guest *apptest.Client) api.Reservation {
-	return apptest.Decode[api.Reservation](guest.Post("/items/"+f.item.ID+"/reservations", apptest.Object{"qty": 1}), http.StatusCreated)
 }
 
 // buildEvents returns one event of the fixture's list for each of eventTypes.

@@ -74,15 +74,11 @@ func (f fixture) readStates(kind api.ReminderKind) []string {
 }
 
 func (f fixture) addCohost() *apptest.Client {
-	invite := apptest.Decode[api.Invite](f.host.Post("/lists/"+f.list.ID+"/invites", apptest.Object{}), http.StatusCreated)
-	cohost := f.server.SignIn("Ben")
-	cohost.Post("/invites/"+invite.Token+"/accept", nil).RequireStatus(http.StatusOK)
-	return cohost
+	return f.host.AddCohost(f.list.ID, f.server.SignIn("Ben"))
 }
 
 func createDatedList(host *apptest.Client, date, timeZone string) api.ListDetail {
-	creation := apptest.Object{"name": "Birthday 40", "occasion": "birthday", "eventDate": date, "timeZone": timeZone}
-	return apptest.Decode[api.ListDetail](host.Post("/lists", creation), http.StatusCreated)
+	return host.CreateList(apptest.Object{"eventDate": date, "timeZone": timeZone})
 }
 
 func setPushToken(client *apptest.Client, pushToken string) {

@@ -19,8 +19,8 @@ const (
 	insertBatchSize = 500
 )
 
-// row holds the columns of the reminders table that scheduling writes.
-type row struct {
+// reminderRow holds the columns of the reminders table that scheduling writes.
+type reminderRow struct {
 	ID            string
 	ListID        string
 	UserID        string
@@ -40,7 +40,7 @@ type rowKey struct {
 	sendAtUnix int64
 }
 
-func (r row) getKey() rowKey {
+func (r reminderRow) getKey() rowKey {
 	return rowKey{listID: r.ListID, userID: r.UserID, kind: r.Kind, sendAtUnix: r.SendAt.Unix()}
 }
 
@@ -69,7 +69,7 @@ func syncRows(tx *gorm.DB, condition, id string, now time.Time) error {
 	if err != nil {
 		return err
 	}
-	var activeRows []row
+	var activeRows []reminderRow
 	err = tx.Table("reminders").Select("id, list_id, user_id, kind, send_at").
 		Where(condition, id).Where("state <> 'cancelled'").Find(&activeRows).Error
 	if err != nil {
@@ -83,7 +83,7 @@ func syncRows(tx *gorm.DB, condition, id string, now time.Time) error {
 		}
 		delete(expectedRows, activeRow.getKey())
 	}
-	missingRows := slices.DeleteFunc(slices.Collect(maps.Values(expectedRows)), func(r row) bool {
+	missingRows := slices.DeleteFunc(slices.Collect(maps.Values(expectedRows)), func(r reminderRow) bool {
 		return !r.SendAt.After(now)
 	})
 
@@ -102,7 +102,7 @@ func syncRows(tx *gorm.DB, condition, id string, now time.Time) error {
 }
 
 // computeExpectedRows returns the rows of the hosts that condition selects, past ones included.
-func computeExpectedRows(tx *gorm.DB, condition, id string) (map[rowKey]row, error) {
+func computeExpectedRows(tx *gorm.DB, condition, id string) (map[rowKey]reminderRow, error) {
 	var hosts []struct {
 		ListID    string
 		UserID    string
@@ -121,14 +121,14 @@ func computeExpectedRows(tx *gorm.DB, condition, id string) (map[rowKey]row, err
 		return nil, fmt.Errorf("read hosts: %w", err)
 	}
 
-	rows := make(map[rowKey]row)
+	rows := make(map[rowKey]reminderRow)
 	for _, host := range hosts {
 		schedule, err := computeSchedule(host.EventDate, host.TimeZone, host.RevealAt)
 		if err != nil {
 			return nil, err
 		}
 		for _, entry := range schedule {
-			expectedRow := row{
+			expectedRow := reminderRow{
 				ID:            uuid.NewString(),
 				ListID:        host.ListID,
 				UserID:        host.UserID,

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -142,7 +143,7 @@ func TestUpdateList_SchedulesNothingForGuests(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	guest := f.server.SignIn("Gina")
-	guest.Get("/join/" + *f.list.ShareToken).RequireStatus(http.StatusOK)
+	guest.JoinList(f.list)
 
 	f.updateList(apptest.Object{"eventDate": "2030-05-20"})
 
@@ -187,7 +188,7 @@ func TestUpdateMe_AgreesWithConcurrentDateChange(t *testing.T) {
 
 	for index := range 20 {
 		setRemindersEnabled(cohost, false)
-		date := apptest.StartTime.AddDate(0, 2, index).Format("2006-01-02")
+		date := apptest.StartTime.AddDate(0, 2, index).Format(time.DateOnly)
 
 		var requests sync.WaitGroup
 		requests.Go(func() {
