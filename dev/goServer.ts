@@ -3,7 +3,7 @@ import which from 'which';
 import { resolvePath } from './paths';
 import { waitUntilReady } from './readiness';
 
-export interface GoServerOptions {
+interface GoServerOptions {
   executablePath: string;
   /** The variables of `server/dev/settings.go`. */
   environment: { HTTP_ADDRESS: string } & Record<string, string>;

@@ -94,5 +94,5 @@ testBothServers('deleting an account anonymises its reservations', async api => 
   await guest.send('DELETE', '/me');
 
   const { items } = await host.revealList(list);
-  expect(items[0].reservations).toEqual([{ id, qty: 1, isThanked: false }]);
+  expect(items[0]?.reservations).toEqual([{ id, qty: 1, isThanked: false }]);
 });

@@ -37,9 +37,15 @@ testBothServers('the reveal time follows the date and its time zone', async api 
   const changes = { eventDate: '2099-07-01', timeZone: 'Asia/Tokyo' };
 
   const datedList = await host.send<ListDetail>('PATCH', `/lists/${list.id}`, changes);
+
+  expect(new Date(datedList.revealAt!)).toEqual(new Date('2099-07-01T15:00:00Z'));
+});
+
+testBothServers('removing the date clears the reveal time', async api => {
+  const { host, list } = await arrangeSharedList(api, { list: { eventDate: getDateInDays(30) } });
+
   const undatedList = await host.send('PATCH', `/lists/${list.id}`, { eventDate: null });
 
-  expect(new Date(datedList.revealAt)).toEqual(new Date('2099-07-01T15:00:00Z'));
   expect(undatedList).not.toHaveProperty('revealAt');
 });
 

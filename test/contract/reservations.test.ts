@@ -80,7 +80,7 @@ testBothServers('the notice of a deleted item stays until it is dismissed', asyn
   await host.send('DELETE', `/items/${item.id}`);
   const [notice] = await guest.send<Notice[]>('GET', '/me/notices');
 
-  await guest.send('DELETE', `/me/notices/${notice.id}`);
+  await guest.send('DELETE', `/me/notices/${notice?.id}`);
 
   expect(notice).toMatchObject({ kind: 'item_deleted', itemTitle: 'Teapot' });
   expect(await guest.send('GET', '/me/notices')).toEqual([]);

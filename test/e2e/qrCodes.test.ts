@@ -51,7 +51,7 @@ test('the scanner opens the list of a Wishbow code', async ({ api, openApp }) =>
   const page = await openApp({ user: await api.signIn('Jonas') });
   await pressButton(page, 'Scan a QR code');
 
-  await scanCode(page, list.shareUrl);
+  await scanCode(page, list.shareUrl!);
 
   await expect(getCard(page, 'Teapot')).toBeVisible();
 });

@@ -45,5 +45,5 @@ test('with notifications denied, a due reminder is a banner at home', async ({ a
   await page.reload();
 
   const [reminder] = await host.send<{ body: string }[]>('GET', '/me/reminders');
-  await expect(getText(page, reminder.body)).toBeVisible();
+  await expect(getText(page, reminder!.body)).toBeVisible();
 });

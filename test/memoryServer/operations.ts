@@ -17,7 +17,7 @@ type Result<Id extends OperationId> = 302 extends keyof Responses<Id>
   ? string
   : JsonContent<Responses<Id>[Exclude<keyof Responses<Id>, 'default'>]>;
 
-export interface HandlerRequest<Id extends OperationId> {
+interface HandlerRequest<Id extends OperationId> {
   state: State;
   /** Only operations that require a session may read `user` and `token`. */
   user: User;

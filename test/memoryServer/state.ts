@@ -34,7 +34,7 @@ export type StoredReservation = Schemas['Reservation'] & {
 };
 
 export type StoredInvite = Schemas['Invite'] & { listId: string; isUsed: boolean };
-export type StoredNotice = Omit<Schemas['Notice'], 'listName'> & { userId: string };
+type StoredNotice = Omit<Schemas['Notice'], 'listName'> & { userId: string };
 
 /** The tables of the in-memory server. The order of `items` is their position. */
 export class State {
