@@ -5,13 +5,10 @@ import type { StoreServices } from '../store/services';
 import { toApiError, type ApiError } from './errors';
 
 const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (request, api) => {
-  const { httpClient, sessionToken } = api.extra as StoreServices;
-  const token = sessionToken.getToken();
+  const { httpClient } = api.extra as StoreServices;
   try {
     const response = await httpClient.request({ ...request, signal: api.signal });
-    // A response that outlives its session would put that account's data back on the device.
-    const hasSessionEnded = token !== null && token !== sessionToken.getToken();
-    return hasSessionEnded ? { error: { code: 'unauthorized' } } : { data: response.data };
+    return { data: response.data };
   } catch (cause) {
     const error = toApiError(cause);
     if (error.code === 'network' || error.code === 'timeout') {
