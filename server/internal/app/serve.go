@@ -19,11 +19,12 @@ const (
 	idleTimeout     = 3 * time.Minute
 	shutdownTimeout = 20 * time.Second
 	maxHeaderBytes  = 32 << 10
-	// heapBallastBytes gives the garbage collector a minimum heap. The live heap is a few MiB, so a
-	// busy server would otherwise collect every few dozen requests. Unlike a higher GOGC, the ballast
-	// does not multiply the memory of an image decode, and its untouched pages are never resident.
-	heapBallastBytes = 16 << 20
 )
+
+// heapBallast gives the garbage collector a minimum heap. The live heap is a few MiB, so a busy
+// server would otherwise collect every few dozen requests. Unlike a higher GOGC, it does not multiply
+// the memory of an image decode. It adds up to twice its size to the resident memory.
+var heapBallast = make([]byte, 8<<20)
 
 // ListenAndServe calls Serve with a TCP listener on address.
 func (a *App) ListenAndServe(ctx context.Context, address string) error {
@@ -37,7 +38,7 @@ func (a *App) ListenAndServe(ctx context.Context, address string) error {
 // Serve answers requests on listener and runs the periodic jobs until ctx ends. It then waits up
 // to shutdownTimeout for the requests in flight.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
+	defer runtime.KeepAlive(heapBallast)
 
 	scheduler, err := a.startScheduler()
 	if err != nil {
