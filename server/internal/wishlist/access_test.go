@@ -96,7 +96,7 @@ var accessTable = map[string]accessRow{
 	"CreateReservation": {statusByRole{403, 403, 201, 404, 404, 401}, sendTo("POST", "{item}/reservations", object{"qty": 1})},
 
 	"CreateList": {expectHosts(201), func(s accessScenario) *apptest.Response {
-		return s.caller.Post("/lists", buildListCreation(object{"sourceListId": s.list.ID}))
+		return s.caller.Post("/lists", apptest.BuildListCreation(object{"sourceListId": s.list.ID}))
 	}},
 	"JoinList": {expectSignedIn(200), func(s accessScenario) *apptest.Response {
 		return s.caller.Get("/join/" + *s.list.ShareToken)
@@ -124,7 +124,7 @@ var accessTable = map[string]accessRow{
 
 func newAccessScenario(t testing.TB, server *apptest.Server, role string) accessScenario {
 	s := accessScenario{fixture: newFixtureOn(t, server, generateNameSuffix())}
-	s.reservationID = reserveItem(s.guest, s.item, 1).ID
+	s.reservationID = s.guest.ReserveItem(s.item, 1).ID
 	s.updateItem(object{"quantity": 2, "note": "Blue"})
 	s.noticeID = getNotices(s.guest)[0].ID
 	s.secondCohost = s.addCohost("Carl" + generateNameSuffix())
@@ -147,7 +147,7 @@ func newAccessScenario(t testing.TB, server *apptest.Server, role string) access
 		s.caller, s.ownListID = s.NewClient(), uuid.NewString()
 		return s
 	}
-	s.ownListID = createList(s.caller, nil).ID
+	s.ownListID = s.caller.CreateList(nil).ID
 	return s
 }
 

@@ -7,31 +7,18 @@ import (
 	"net/url"
 	"testing"
 
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/oauth2"
 
-	"wishbow/server/internal/app"
 	"wishbow/server/internal/apptest"
 	"wishbow/server/internal/auth"
-	"wishbow/server/internal/auth/oidctest"
-	"wishbow/server/internal/config"
 )
 
-const (
-	benchmarkCodeVerifier = "verifier-of-the-benchmark-with-43-characters"
-	benchmarkProviderPath = "/auth/oauth/standard"
-)
+const benchmarkProviderPath = "/auth/oauth/standard"
 
 type request = func() *apptest.Response
 
 func startBenchmarkServer(b *testing.B) *apptest.Server {
-	provider, err := oidctest.Start("standard", "Standard")
-	require.NoError(b, err)
-	b.Cleanup(func() { assert.NoError(b, provider.Close()) })
-	return apptest.NewServer(b, func(settings *config.Config, _ *app.Dependencies) {
-		settings.OIDCProviders = []config.OIDCProvider{provider.Settings}
-	})
+	return apptest.NewServer(b, apptest.WithProviders(apptest.StartStandardProvider(b).Settings))
 }
 
 // prepareRequest returns a valid request for an operation: that of accessTable, unless its row is invalid on purpose.
@@ -45,7 +32,7 @@ func prepareRequest(s accessScenario, operationID string) request {
 		code := s.Mailbox.GetLastCode(email)
 		return func() *apptest.Response { return client.VerifyCode(challengeID, code) }
 	case "StartOAuth":
-		return func() *apptest.Response { return startOAuth(client) }
+		return func() *apptest.Response { return client.StartOAuth(auth.AppRedirectURI) }
 	case "CompleteOAuth":
 		query := signInAtProvider(s.t, client, email)
 		return func() *apptest.Response { return client.Get(benchmarkProviderPath + "/callback?" + query) }
@@ -58,7 +45,7 @@ func prepareRequest(s accessScenario, operationID string) request {
 		callback := client.Get(benchmarkProviderPath + "/callback?" + signInAtProvider(s.t, client, email))
 		appURL, err := url.Parse(callback.Header.Get("Location"))
 		require.NoError(s.t, err)
-		exchange := object{"code": appURL.Query().Get("code"), "codeVerifier": benchmarkCodeVerifier}
+		exchange := object{"code": appURL.Query().Get("code"), "codeVerifier": apptest.CodeVerifier}
 		return func() *apptest.Response { return client.Post("/auth/oauth/exchange", exchange) }
 	case "UnfurlLink":
 		shop := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
@@ -81,16 +68,11 @@ func prepareRequest(s accessScenario, operationID string) request {
 	}
 }
 
-func startOAuth(client *apptest.Client) *apptest.Response {
-	query := url.Values{"codeChallenge": {oauth2.S256ChallengeFromVerifier(benchmarkCodeVerifier)}, "redirectUri": {auth.AppRedirectURI}}
-	return client.Get(benchmarkProviderPath + "/start?" + query.Encode())
-}
-
 // signInAtProvider returns the encoded parameters of the provider's callback.
 func signInAtProvider(t testing.TB, client *apptest.Client, email string) string {
 	browser := http.Client{CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }}
 	form := url.Values{"subject": {email}, "email": {email}, "name": {"Anna"}, "is_verified": {"true"}}
-	response, err := browser.PostForm(startOAuth(client).Header.Get("Location"), form)
+	response, err := browser.PostForm(client.StartOAuth(auth.AppRedirectURI).Header.Get("Location"), form)
 	require.NoError(t, err)
 	defer response.Body.Close()
 	callbackURL, err := response.Location()

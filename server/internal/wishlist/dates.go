@@ -3,10 +3,10 @@ package wishlist
 import (
 	"cmp"
 	"fmt"
+	"regexp"
 	"slices"
 	"time"
 	_ "time/tzdata" // A server without zone files still knows every IANA zone.
-	"unicode"
 
 	"github.com/oapi-codegen/runtime/types"
 
@@ -23,6 +23,8 @@ const (
 	utcOffsetStep = 15 * time.Minute
 	maxUTCOffset  = 14 * time.Hour
 )
+
+var timeZonePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 var (
 	errTimeZoneUnknown = apierror.New(api.ErrorCodeInvalidRequest, "timeZone is not an IANA time zone name.")
@@ -55,11 +57,11 @@ func (l *wishList) hasEventDate(eventDate *types.Date) bool {
 	return l.EventDate.Equal(eventDate.Time)
 }
 
-// loadLocation refuses the names whose meaning depends on the server: "", "Local", and lower-case
-// files of its zone directory such as "localtime".
+// loadLocation accepts only IANA spellings. time.LoadLocation also takes "Local" and any path in the
+// server's zone directory, which another server and the guests' phones cannot resolve.
 func loadLocation(name string) (*time.Location, error) {
 	location, err := time.LoadLocation(name)
-	if err != nil || name == "" || name == "Local" || unicode.IsLower(rune(name[0])) {
+	if err != nil || !timeZonePattern.MatchString(name) || name == "Local" || name == "Factory" {
 		return nil, errTimeZoneUnknown
 	}
 	return location, nil

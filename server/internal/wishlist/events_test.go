@@ -55,7 +55,7 @@ func TestWrites_SendLiveEventsToOwnerAndGuestBeforeReveal(t *testing.T) {
 // After a link reset, only a reservation still ties the account to the list.
 func TestDeleteMe_OfFormerGuestWithReservationSendsHostNoEvent(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.resetShareToken()
 	socket := f.owner.OpenSocket()
 

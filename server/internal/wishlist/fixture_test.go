@@ -2,9 +2,7 @@ package wishlist_test
 
 import (
 	"image/color"
-	"maps"
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -46,7 +44,7 @@ func newFixture(t *testing.T) *fixture {
 // newFixtureOn adds accounts and a list to server. nameSuffix tells them from those of other fixtures.
 func newFixtureOn(t testing.TB, server *apptest.Server, nameSuffix string) *fixture {
 	f := &fixture{Server: server, t: t, owner: server.SignIn("Olivia" + nameSuffix)}
-	f.list = createList(f.owner, object{"eventDate": eventDate})
+	f.list = f.owner.CreateList(object{"eventDate": eventDate})
 	f.listPath = "/lists/" + f.list.ID
 	f.item = f.addItem(f.owner, object{"title": "Teapot"})
 	f.itemPath = "/items/" + f.item.ID
@@ -61,21 +59,19 @@ func (f *fixture) addGuest(name string) *apptest.Client {
 }
 
 func (f *fixture) joinList(client *apptest.Client) api.ListDetail {
-	return apptest.Decode[api.ListDetail](client.Get("/join/"+*f.getList(f.owner).ShareToken), http.StatusOK)
+	return client.JoinList(f.getList(f.owner))
 }
 
 func (f *fixture) addCohost(name string) *apptest.Client {
-	cohost := f.SignIn(name)
-	acceptInvite(cohost, f.createInvite()).RequireStatus(http.StatusOK)
-	return cohost
+	return f.owner.AddCohost(f.list.ID, f.SignIn(name))
 }
 
 func (f *fixture) createInvite() api.Invite {
-	return apptest.Decode[api.Invite](f.owner.Post(f.listPath+"/invites", nil), http.StatusCreated)
+	return f.owner.CreateInvite(f.list.ID)
 }
 
 func (f *fixture) addItem(client *apptest.Client, fields object) api.Item {
-	return apptest.Decode[api.Item](client.Post(f.listPath+"/items", fields), http.StatusCreated)
+	return client.CreateItem(f.list.ID, fields)
 }
 
 func (f *fixture) updateItem(fields object) api.Item {
@@ -110,8 +106,7 @@ func (f *fixture) getMemberPath(member *apptest.Client) string {
 
 // uploadImage uploads a new image and returns its URL.
 func (f *fixture) uploadImage(uploader *apptest.Client) string {
-	response := uploader.PostImage(apptest.EncodePNG(f.t, 8, 8, color.White))
-	return apptest.Decode[api.Image](response, http.StatusCreated).ImageURL
+	return uploader.UploadImage(apptest.EncodePNG(f.t, 8, 8, color.White)).ImageURL
 }
 
 func (f *fixture) executeSQL(statement string, arguments ...any) {
@@ -138,26 +133,12 @@ func (f *fixture) insertGuests(guestCount int) {
 		f.Clock.Now(), guestCount, f.list.ID)
 }
 
-func buildListCreation(fields object) object {
-	creation := object{"name": "Birthday 40", "occasion": "birthday"}
-	maps.Copy(creation, fields)
-	return creation
-}
-
-func createList(owner *apptest.Client, fields object) api.ListDetail {
-	return apptest.Decode[api.ListDetail](owner.Post("/lists", buildListCreation(fields)), http.StatusCreated)
-}
-
 func acceptInvite(client *apptest.Client, invite api.Invite) *apptest.Response {
 	return client.Post("/invites/"+invite.Token+"/accept", nil)
 }
 
 func postReservation(guest *apptest.Client, item api.Item, qty int) *apptest.Response {
 	return guest.Post("/items/"+item.ID+"/reservations", object{"qty": qty})
-}
-
-func reserveItem(guest *apptest.Client, item api.Item, qty int) api.Reservation {
-	return apptest.Decode[api.Reservation](postReservation(guest, item, qty), http.StatusCreated)
 }
 
 func getSummaries(client *apptest.Client) []api.ListSummary {
@@ -182,23 +163,4 @@ func mapSlice[From, To any](values []From, convert func(From) To) []To {
 		results[index] = convert(value)
 	}
 	return results
-}
-
-// sendConcurrently calls send once per index, all at the same time.
-func sendConcurrently(requestCount int, send func(index int) *apptest.Response) []*apptest.Response {
-	responses := make([]*apptest.Response, requestCount)
-	var group sync.WaitGroup
-	for index := range responses {
-		group.Go(func() { responses[index] = send(index) })
-	}
-	group.Wait()
-	return responses
-}
-
-func countByStatus(responses []*apptest.Response) map[int]int {
-	counts := map[int]int{}
-	for _, response := range responses {
-		counts[response.Status]++
-	}
-	return counts
 }

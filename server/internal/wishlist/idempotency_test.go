@@ -21,7 +21,7 @@ type createCall struct {
 
 var createCallsByTable = map[string]func(f *fixture, id string) createCall{
 	"wish_lists": func(f *fixture, id string) createCall {
-		return createCall{f.owner, f.guest, "/lists", buildListCreation(object{"id": id})}
+		return createCall{f.owner, f.guest, "/lists", apptest.BuildListCreation(object{"id": id})}
 	},
 	"cohost_invites": func(f *fixture, id string) createCall {
 		return createCall{f.owner, f.addCohost("Carla"), f.listPath + "/invites", object{"id": id}}
@@ -45,7 +45,7 @@ func TestCreate_RepeatedConcurrentlyMakesOneRow(t *testing.T) {
 			call := buildCall(f, strings.ToUpper(uuid.NewString()))
 			initialRowCount := f.CountRows(table)
 
-			responses := sendConcurrently(8, func(int) *apptest.Response { return call.creator.Post(call.path, call.body) })
+			responses := apptest.SendConcurrently(8, func(int) *apptest.Response { return call.creator.Post(call.path, call.body) })
 
 			for _, response := range responses {
 				response.RequireStatus(http.StatusCreated)
@@ -71,7 +71,7 @@ func TestCreate_WithIDOfAnotherUserConflicts(t *testing.T) {
 func TestCreateItem_RepeatedByGuestTurnedCohostGivesHostView(t *testing.T) {
 	f := newFixture(t)
 	creation := object{"id": uuid.NewString(), "title": "Candle", "quantity": 2}
-	reserveItem(f.addGuest("Otto"), f.addItem(f.guest, creation), 2)
+	f.addGuest("Otto").ReserveItem(f.addItem(f.guest, creation), 2)
 	acceptInvite(f.guest, f.createInvite()).RequireStatus(http.StatusOK)
 
 	item := f.addItem(f.guest, creation)

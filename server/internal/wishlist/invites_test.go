@@ -29,9 +29,9 @@ func TestGetInvites_OmitsUsedAndExpiredInvites(t *testing.T) {
 	assert.Equal(t, []api.Invite{openInvite}, apptest.Decode[[]api.Invite](f.owner.Get(f.listPath+"/invites"), http.StatusOK))
 }
 
-func TestGetInvitePreview_NamesListAndReservationsAtStake(t *testing.T) {
+func TestGetInvitePreview_NamesListAndCountsOwnReservations(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	invite := f.createInvite()
 
 	preview := apptest.Decode[api.InvitePreview](f.guest.Get("/invites/"+invite.Token), http.StatusOK)
@@ -56,9 +56,9 @@ func TestAcceptInvite_AdmitsOneOfConcurrentUsers(t *testing.T) {
 	invite := f.createInvite()
 	users := []*apptest.Client{f.guest, f.SignIn("Carla"), f.SignIn("Carl"), f.SignIn("Cora")}
 
-	responses := sendConcurrently(len(users), func(index int) *apptest.Response { return acceptInvite(users[index], invite) })
+	statuses := apptest.CountConcurrentStatuses(len(users), func(index int) *apptest.Response { return acceptInvite(users[index], invite) })
 
-	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusGone: 3}, countByStatus(responses))
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusGone: 3}, statuses)
 }
 
 func TestAcceptInvite_RefusesUsedInvite(t *testing.T) {
@@ -97,7 +97,7 @@ func TestAcceptInvite_ByHostLeavesInviteUnused(t *testing.T) {
 
 func TestAcceptInvite_DeletesReservationsAndNoticesAlsoAfterLinkReset(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.updateItem(object{"title": "Kettle"})
 	f.resetShareToken()
 

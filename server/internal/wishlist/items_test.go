@@ -84,7 +84,7 @@ func TestUpdateItem_ChangesGivenFieldsAndClearsNullOnes(t *testing.T) {
 
 func TestUpdateItem_LoweringQuantityKeepsReservations(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.updateItem(object{"quantity": 3}), 3)
+	f.guest.ReserveItem(f.updateItem(object{"quantity": 3}), 3)
 
 	f.updateItem(object{"quantity": 1})
 
@@ -102,7 +102,7 @@ func TestUpdateItem_DeletesRemovedImage(t *testing.T) {
 
 func TestArchivedItem_IsVisibleOnlyToHostsAndGuestsWhoReservedIt(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 
 	f.updateItem(object{"isArchived": true})
 
@@ -113,7 +113,7 @@ func TestArchivedItem_IsVisibleOnlyToHostsAndGuestsWhoReservedIt(t *testing.T) {
 
 func TestArchivedItem_TakesNoNewReservation(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.updateItem(object{"quantity": 3}), 1)
+	f.guest.ReserveItem(f.updateItem(object{"quantity": 3}), 1)
 
 	f.updateItem(object{"isArchived": true})
 
@@ -132,7 +132,7 @@ func TestArchivedItem_CanBeReservedOnceRestored(t *testing.T) {
 
 func TestDeleteItem_ByHostDeletesReservationsAndImage(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.updateItem(object{"imageUrl": f.uploadImage(f.owner)}), 1)
+	f.guest.ReserveItem(f.updateItem(object{"imageUrl": f.uploadImage(f.owner)}), 1)
 
 	f.owner.Delete(f.itemPath).RequireStatus(http.StatusNoContent)
 
@@ -152,7 +152,7 @@ func TestDeleteItem_ByGuestDeletesOwnUnreservedItem(t *testing.T) {
 func TestDeleteItem_ByGuestIsRefusedOnceReserved(t *testing.T) {
 	f := newFixture(t)
 	item := f.addItem(f.guest, object{"title": "Candle", "quantity": 2})
-	reserveItem(f.addGuest("Otto"), item, 1)
+	f.addGuest("Otto").ReserveItem(item, 1)
 
 	f.guest.Delete("/items/"+item.ID).RequireError(http.StatusConflict, api.ErrorCodeItemReserved)
 }
@@ -198,8 +198,8 @@ func TestCopyItem_CopiesDetailsButNotReservationsOrTopWish(t *testing.T) {
 		"imageUrl": f.uploadImage(f.owner), "priceAmount": "12", "currency": "EUR", "sourceUrl": "shop.example/p",
 		"note": "Blue", "quantity": 2, "isTopWish": true,
 	})
-	reserveItem(f.guest, f.item, 1)
-	target := createList(f.guest, object{"eventDate": "2029-01-01"})
+	f.guest.ReserveItem(f.item, 1)
+	target := f.guest.CreateList(object{"eventDate": "2029-01-01"})
 
 	item := apptest.Decode[api.Item](f.guest.Post(f.itemPath+"/copies", object{"listId": target.ID}), http.StatusCreated)
 
@@ -210,7 +210,7 @@ func TestCopyItem_CopiesDetailsButNotReservationsOrTopWish(t *testing.T) {
 func TestCopyItem_KeepsImageWhenOriginalIsDeleted(t *testing.T) {
 	f := newFixture(t)
 	f.updateItem(object{"imageUrl": f.uploadImage(f.owner)})
-	f.guest.Post(f.itemPath+"/copies", object{"listId": createList(f.guest, nil).ID}).RequireStatus(http.StatusCreated)
+	f.guest.Post(f.itemPath+"/copies", object{"listId": f.guest.CreateList(nil).ID}).RequireStatus(http.StatusCreated)
 
 	f.owner.Delete(f.itemPath).RequireStatus(http.StatusNoContent)
 
@@ -227,5 +227,5 @@ func TestCopyItem_RefusesItemHiddenFromGuest(t *testing.T) {
 	f := newFixture(t)
 	f.updateItem(object{"isArchived": true})
 
-	f.guest.Post(f.itemPath+"/copies", object{"listId": createList(f.guest, nil).ID}).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	f.guest.Post(f.itemPath+"/copies", object{"listId": f.guest.CreateList(nil).ID}).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }

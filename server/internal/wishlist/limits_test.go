@@ -19,7 +19,7 @@ func requireLastSlotTakenOnce(t *testing.T, expected api.Error, send func(index 
 	t.Helper()
 	const requestCount = 4
 	var refusals []api.Error
-	for _, response := range sendConcurrently(requestCount, send) {
+	for _, response := range apptest.SendConcurrently(requestCount, send) {
 		if response.Status >= http.StatusBadRequest {
 			refusals = append(refusals, apptest.Decode[api.Error](response, http.StatusConflict))
 		}
@@ -35,7 +35,7 @@ func TestLimit_ListsPerOwner(t *testing.T) {
 		FROM wish_lists, generate_series(1, 198) n`)
 
 	requireLastSlotTakenOnce(t, api.Error{Code: api.ErrorCodeListLimitReached, Message: "You can own at most 200 lists."},
-		func(int) *apptest.Response { return f.owner.Post("/lists", buildListCreation(nil)) })
+		func(int) *apptest.Response { return f.owner.Post("/lists", apptest.BuildListCreation(nil)) })
 }
 
 func TestLimit_ItemsPerListIncludesArchivedItemsAndCopies(t *testing.T) {

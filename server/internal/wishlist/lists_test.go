@@ -16,7 +16,7 @@ import (
 func TestCreateList_MakesCallerOwnerWithShareLink(t *testing.T) {
 	f := newFixture(t)
 
-	list := createList(f.guest, object{"name": "  Wedding ", "mood": "Garden", "message": "Welcome"})
+	list := f.guest.CreateList(object{"name": "  Wedding ", "mood": "Garden", "message": "Welcome"})
 
 	assert.Equal(t, api.ListDetail{
 		ID: list.ID, Name: "Wedding", Occasion: "birthday", Mood: "Garden", Message: "Welcome",
@@ -31,7 +31,7 @@ func TestCreateList_CountsLengthsInCodePoints(t *testing.T) {
 	f := newFixture(t)
 	name := strings.Repeat("🎁", 80)
 
-	assert.Equal(t, name, createList(f.owner, object{"name": name}).Name)
+	assert.Equal(t, name, f.owner.CreateList(object{"name": name}).Name)
 }
 
 func TestCreateList_RejectsInvalidDateOrZone(t *testing.T) {
@@ -39,22 +39,23 @@ func TestCreateList_RejectsInvalidDateOrZone(t *testing.T) {
 
 	for _, fields := range []object{
 		{"timeZone": "Mars/Olympus"}, {"timeZone": "Local"}, {"timeZone": "localtime"}, {"timeZone": ""},
+		{"timeZone": "Europe//Berlin"}, {"timeZone": "./UTC"}, {"timeZone": "Factory"},
 		{"eventDate": "1899-12-31"}, {"eventDate": "9999-12-31"}, {"eventDate": "2030-02-30"},
 	} {
-		f.owner.Post("/lists", buildListCreation(fields)).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		f.owner.Post("/lists", apptest.BuildListCreation(fields)).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
 
 func TestCreateList_FromSourceCopiesUnreservedQuantities(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
-	reserveItem(f.guest, f.addItem(f.owner, object{"title": "Glasses", "quantity": 6}), 2)
+	f.guest.ReserveItem(f.item, 1)
+	f.guest.ReserveItem(f.addItem(f.owner, object{"title": "Glasses", "quantity": 6}), 2)
 	f.addItem(f.guest, object{"title": "Candle"})
 	archived := f.addItem(f.owner, object{"title": "Archived"})
 	f.owner.Patch("/items/"+archived.ID, object{"isArchived": true}).RequireStatus(http.StatusOK)
 	f.revealList()
 
-	items := createList(f.owner, object{"sourceListId": f.list.ID}).Items
+	items := f.owner.CreateList(object{"sourceListId": f.list.ID}).Items
 
 	require.Equal(t, []string{"Glasses", "Candle"}, getTitles(items))
 	assert.Equal(t, 4, items[0].Quantity)
@@ -65,7 +66,7 @@ func TestCreateList_FromSourceCopiesUnreservedQuantities(t *testing.T) {
 func TestCreateList_RefusesUnrevealedSource(t *testing.T) {
 	f := newFixture(t)
 
-	f.owner.Post("/lists", buildListCreation(object{"sourceListId": f.list.ID})).
+	f.owner.Post("/lists", apptest.BuildListCreation(object{"sourceListId": f.list.ID})).
 		RequireError(http.StatusConflict, api.ErrorCodeNotRevealed)
 
 	assert.Len(t, getSummaries(f.owner), 1)
@@ -75,7 +76,7 @@ func TestCreateList_RefusesSourceThatCallerDoesNotHost(t *testing.T) {
 	f := newFixture(t)
 	f.revealList()
 
-	f.guest.Post("/lists", buildListCreation(object{"sourceListId": f.list.ID})).
+	f.guest.Post("/lists", apptest.BuildListCreation(object{"sourceListId": f.list.ID})).
 		RequireError(http.StatusForbidden, api.ErrorCodeForbidden)
 }
 
@@ -83,7 +84,7 @@ func TestGetList_GivesGuestNoTokenAndNoOtherIdentity(t *testing.T) {
 	f := newFixture(t)
 	otherGuest := f.addGuest("Otto")
 	f.addItem(otherGuest, object{"title": "Candle"})
-	reservation := reserveItem(otherGuest, f.item, 1)
+	reservation := otherGuest.ReserveItem(f.item, 1)
 	f.revealList()
 
 	response := f.guest.Get(f.listPath)
@@ -105,7 +106,7 @@ func TestGetLists_OrdersUpcomingThenPastThenUndated(t *testing.T) {
 		{"name": "over in Kiritimati", "eventDate": "2030-03-04", "timeZone": "Pacific/Kiritimati"},
 	} {
 		f.Clock.Advance(time.Second)
-		createList(f.owner, fields)
+		f.owner.CreateList(fields)
 	}
 
 	names := mapSlice(getSummaries(f.owner), func(list api.ListSummary) string { return list.Name })
@@ -117,9 +118,9 @@ func TestGetLists_CountsUnarchivedItemsCohostsAndOwnReservedItems(t *testing.T) 
 	f := newFixture(t)
 	f.addCohost("Carla")
 	glasses := f.addItem(f.owner, object{"title": "Glasses", "quantity": 6})
-	reserveItem(f.guest, glasses, 1)
-	reserveItem(f.guest, glasses, 1)
-	reserveItem(f.addGuest("Otto"), f.item, 1)
+	f.guest.ReserveItem(glasses, 1)
+	f.guest.ReserveItem(glasses, 1)
+	f.addGuest("Otto").ReserveItem(f.item, 1)
 	f.updateItem(object{"isArchived": true})
 
 	summary := getSummaries(f.guest)[0]
@@ -154,7 +155,7 @@ func TestUpdateList_ChangesOnlyGivenFields(t *testing.T) {
 func TestDeleteList_DeletesEverythingLinkedToIt(t *testing.T) {
 	f := newFixture(t)
 	f.createInvite()
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.updateItem(object{"title": "Kettle", "imageUrl": f.uploadImage(f.owner)})
 
 	f.owner.Delete(f.listPath).RequireStatus(http.StatusNoContent)
@@ -169,7 +170,7 @@ func TestCreateList_WithIDOfDeletedListShowsNoneOfItsItems(t *testing.T) {
 	f := newFixture(t)
 	f.getList(f.owner)
 	f.owner.Delete(f.listPath).RequireStatus(http.StatusNoContent)
-	createList(f.guest, object{"id": f.list.ID})
+	f.guest.CreateList(object{"id": f.list.ID})
 
 	f.addItem(f.guest, object{"title": "Candle"})
 

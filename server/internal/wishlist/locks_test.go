@@ -32,8 +32,8 @@ func TestLockOrder_AccountDeletionsAndWritesDoNotDeadlock(t *testing.T) {
 			for offset := 2; offset < userCount; offset++ {
 				joined := fixtures[(index+offset)%userCount]
 				joined.joinList(user)
-				reserveItem(user, joined.item, 1)
-				reserveItem(joined.guest, joined.addItem(user, object{"title": "Candle"}), 1)
+				user.ReserveItem(joined.item, 1)
+				joined.guest.ReserveItem(joined.addItem(user, object{"title": "Candle"}), 1)
 				requests = append(requests, func() *apptest.Response { return postReservation(user, joined.item, 1) })
 			}
 			requests = append(requests,
@@ -46,7 +46,7 @@ func TestLockOrder_AccountDeletionsAndWritesDoNotDeadlock(t *testing.T) {
 			)
 		}
 
-		for _, response := range sendConcurrently(len(requests), func(index int) *apptest.Response { return requests[index]() }) {
+		for _, response := range apptest.SendConcurrently(len(requests), func(index int) *apptest.Response { return requests[index]() }) {
 			require.Less(t, response.Status, http.StatusInternalServerError, "%s", response.Body)
 		}
 	}

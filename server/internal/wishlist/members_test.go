@@ -37,7 +37,7 @@ func TestJoinList_RejectsWrongAndResetTokens(t *testing.T) {
 func TestResetShareToken_RemovesListFromEverythingGuestReads(t *testing.T) {
 	f := newFixture(t)
 	f.addItem(f.guest, object{"title": "Candle"})
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.updateItem(object{"title": "Kettle"})
 
 	f.resetShareToken()
@@ -51,7 +51,7 @@ func TestResetShareToken_RemovesListFromEverythingGuestReads(t *testing.T) {
 
 func TestResetShareToken_KeepsReservationsForGuestWhoJoinsAgain(t *testing.T) {
 	f := newFixture(t)
-	reservation := reserveItem(f.guest, f.item, 1)
+	reservation := f.guest.ReserveItem(f.item, 1)
 	f.resetShareToken()
 
 	list := f.joinList(f.guest)
@@ -104,7 +104,7 @@ func TestRemoveMember_AnswersForGuestAsForUnknownUser(t *testing.T) {
 
 func TestRemoveMember_ReleasesReservationsOfLeavingGuest(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 
 	f.guest.Delete(f.listPath + "/members/" + strings.ToUpper(f.guest.User.ID)).RequireStatus(http.StatusNoContent)
 

@@ -30,8 +30,8 @@ func TestUpdateItem_NotifiesHolderOfRelevantChanges(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
 			f.updateItem(object{"quantity": 3})
-			reserveItem(f.guest, f.item, 1)
-			reserveItem(f.guest, f.item, 1)
+			f.guest.ReserveItem(f.item, 1)
+			f.guest.ReserveItem(f.item, 1)
 
 			f.updateItem(testCase.update)
 
@@ -42,7 +42,7 @@ func TestUpdateItem_NotifiesHolderOfRelevantChanges(t *testing.T) {
 
 func TestUpdateItem_DoesNotNotifyGuestWithoutReservation(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.addGuest("Otto"), f.item, 1)
+	f.addGuest("Otto").ReserveItem(f.item, 1)
 
 	f.updateItem(object{"title": "Kettle"})
 
@@ -51,7 +51,7 @@ func TestUpdateItem_DoesNotNotifyGuestWithoutReservation(t *testing.T) {
 
 func TestUpdateItem_MergesRepeatedTitleChanges(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 
 	f.updateItem(object{"title": "Kettle"})
 	f.updateItem(object{"title": "Samovar"})
@@ -64,7 +64,7 @@ func TestUpdateItem_MergesRepeatedTitleChanges(t *testing.T) {
 
 func TestUpdateItem_DeletesNoticesOfUndoneChanges(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.updateItem(object{"quantity": 2}), 2)
+	f.guest.ReserveItem(f.updateItem(object{"quantity": 2}), 2)
 	f.updateItem(object{"title": "Kettle", "quantity": 1, "isArchived": true, "note": "Blue"})
 
 	f.updateItem(object{"title": "Teapot", "quantity": 2, "isArchived": false})
@@ -74,7 +74,7 @@ func TestUpdateItem_DeletesNoticesOfUndoneChanges(t *testing.T) {
 
 func TestDeleteItem_TellsHolderWhichItem(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 
 	f.owner.Delete(f.itemPath).RequireStatus(http.StatusNoContent)
 
@@ -88,7 +88,7 @@ func TestDeleteItem_TellsHolderWhichItem(t *testing.T) {
 
 func TestGetNotices_IncludesChangesMadeWhileAccessWasLost(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.resetShareToken()
 	f.updateItem(object{"note": "Blue"})
 
@@ -99,7 +99,7 @@ func TestGetNotices_IncludesChangesMadeWhileAccessWasLost(t *testing.T) {
 
 func TestDismissNotice_DeletesOnlyThatNotice(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.updateItem(object{"note": "Blue"})
 	f.Clock.Advance(time.Minute)
 	f.updateItem(object{"title": "Kettle"})

@@ -29,7 +29,7 @@ func TestRevealAt_IsFirstInstantOfNextDayInListZone(t *testing.T) {
 		{"greatest offset", "Pacific/Kiritimati", "2030-12-31", "2030-12-31T10:00:00Z"},
 		{"least offset", "Etc/GMT+12", "2032-02-28", "2032-02-29T12:00:00Z"},
 	} {
-		list := createList(f.owner, object{"eventDate": testCase.eventDate, "timeZone": testCase.timeZone})
+		list := f.owner.CreateList(object{"eventDate": testCase.eventDate, "timeZone": testCase.timeZone})
 
 		assert.Equal(t, testCase.expectedRevealAt, list.RevealAt.Format(time.RFC3339), testCase.name)
 		assert.Equal(t, testCase.eventDate, list.EventDate.String(), testCase.name)
@@ -38,7 +38,7 @@ func TestRevealAt_IsFirstInstantOfNextDayInListZone(t *testing.T) {
 
 func TestGetList_HidesReservationsFromHostUntilRevealTime(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 
 	f.Clock.Set(revealTime.Add(-time.Microsecond))
 
@@ -47,7 +47,7 @@ func TestGetList_HidesReservationsFromHostUntilRevealTime(t *testing.T) {
 
 func TestGetList_ShowsHostWhoReservedFromRevealTime(t *testing.T) {
 	f := newFixture(t)
-	reservation := reserveItem(f.guest, f.item, 1)
+	reservation := f.guest.ReserveItem(f.item, 1)
 
 	f.Clock.Set(revealTime)
 
@@ -60,7 +60,7 @@ func TestGetList_ShowsHostWhoReservedFromRevealTime(t *testing.T) {
 
 func TestRevealList_ShowsReservationsAtOnce(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 
 	list := f.revealList()
 
@@ -78,7 +78,7 @@ func TestRevealList_KeepsEarlierRevealTime(t *testing.T) {
 
 func TestUpdateList_NewDateHidesRevealedListAgain(t *testing.T) {
 	f := newFixture(t)
-	reserveItem(f.guest, f.item, 1)
+	f.guest.ReserveItem(f.item, 1)
 	f.revealList()
 
 	list := f.updateList(object{"eventDate": "2030-05-01", "timeZone": "Asia/Tokyo"})
@@ -113,7 +113,7 @@ func TestUpdateList_NullDateKeepsUndatedListRevealed(t *testing.T) {
 
 func TestSetThanked_MarksReservationsAndIgnoresReleasedOnes(t *testing.T) {
 	f := newFixture(t)
-	reservation := reserveItem(f.guest, f.item, 1)
+	reservation := f.guest.ReserveItem(f.item, 1)
 	f.revealList()
 
 	f.owner.Put(f.listPath+"/thanks", object{"reservationIds": []string{reservation.ID, uuid.NewString()}, "isThanked": true}).
@@ -125,8 +125,8 @@ func TestSetThanked_MarksReservationsAndIgnoresReleasedOnes(t *testing.T) {
 
 func TestSetThanked_LeavesReservationsOfOtherListsAlone(t *testing.T) {
 	f := newFixture(t)
-	reservation := reserveItem(f.guest, f.item, 1)
-	pastList := createList(f.guest, object{"eventDate": "2029-01-01"})
+	reservation := f.guest.ReserveItem(f.item, 1)
+	pastList := f.guest.CreateList(object{"eventDate": "2029-01-01"})
 
 	f.guest.Put("/lists/"+pastList.ID+"/thanks", object{"reservationIds": []string{reservation.ID}, "isThanked": true}).
 		RequireStatus(http.StatusNoContent)
@@ -136,7 +136,7 @@ func TestSetThanked_LeavesReservationsOfOtherListsAlone(t *testing.T) {
 
 func TestSetThanked_IsRefusedBeforeReveal(t *testing.T) {
 	f := newFixture(t)
-	reservation := reserveItem(f.guest, f.item, 1)
+	reservation := f.guest.ReserveItem(f.item, 1)
 
 	f.owner.Put(f.listPath+"/thanks", object{"reservationIds": []string{reservation.ID}, "isThanked": true}).
 		RequireError(http.StatusConflict, api.ErrorCodeNotRevealed)

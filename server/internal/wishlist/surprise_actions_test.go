@@ -11,16 +11,16 @@ import (
 	"wishbow/server/internal/apptest"
 )
 
-// step is one user's turn in one world. Both worlds draw the same values from random.
+// step is one user's turn in one replay. Both replays draw the same values from random.
 type step struct {
-	*world
+	*replay
 	userIndex int
 	user      *apptest.Client
 	random    *rand.Rand
 }
 
-func newStep(w *world, userIndex int, seed uint64) step {
-	return step{world: w, userIndex: userIndex, user: w.users[userIndex], random: rand.New(rand.NewPCG(seed, 0))}
+func newStep(r *replay, userIndex int, seed uint64) step {
+	return step{replay: r, userIndex: userIndex, user: r.users[userIndex], random: rand.New(rand.NewPCG(seed, 0))}
 }
 
 // drawRecent returns one of the last few values, which are the likeliest to be still valid.
@@ -147,7 +147,7 @@ var hostActions = []action{
 		return s.user.Post(s.drawItemPath()+"/copies", object{"listId": s.ownListIDs[s.userIndex]})
 	}},
 	{name: "start list from what is left", weight: 1, send: func(s step) *apptest.Response {
-		return s.user.Post("/lists", buildListCreation(object{"sourceListId": s.list.ID}))
+		return s.user.Post("/lists", apptest.BuildListCreation(object{"sourceListId": s.list.ID}))
 	}},
 	{name: "edit list", weight: 2, send: func(s step) *apptest.Response {
 		return s.user.Patch(s.listPath, object{"message": s.drawText(), "eventDate": drawRecent(s.random, []any{nil, eventDate, "2030-06-01"})})

@@ -24,12 +24,12 @@ const (
 	historyUserCount = 4
 )
 
-// randomValuePattern matches what differs between two worlds by chance: ids, image names, tokens
+// randomValuePattern matches what differs between two replays by chance: ids, image names, tokens
 // and e-mail addresses.
 var randomValuePattern = regexp.MustCompile(`[0-9a-f-]{36}|[A-Z2-7]{26}|(/[li]/|oken":")[\w-]{21}|\w+@example\.com`)
 
-// world is one of two copies of a history. Only one of them sends the requests that reserve.
-type world struct {
+// replay is one of two runs of a history. Only one of them sends the requests that reserve.
+type replay struct {
 	*fixture
 	hasReservations bool
 	// users[0] is the owner. The other slices with this length hold what belongs to each user.
@@ -45,8 +45,8 @@ type world struct {
 	placeholders map[string]string
 }
 
-func newWorld(t *testing.T, server *apptest.Server, hasReservations bool) *world {
-	w := &world{
+func newReplay(t *testing.T, server *apptest.Server, hasReservations bool) *replay {
+	r := &replay{
 		fixture:         newFixtureOn(t, server, generateNameSuffix()),
 		hasReservations: hasReservations,
 		sockets:         make([]*apptest.Socket, historyUserCount),
@@ -54,12 +54,12 @@ func newWorld(t *testing.T, server *apptest.Server, hasReservations bool) *world
 		reservationIDs:  []string{uuid.NewString()},
 		placeholders:    map[string]string{},
 	}
-	w.users = []*apptest.Client{w.owner, w.addCohost("Carla" + generateNameSuffix()), w.guest, w.addGuest("Otto" + generateNameSuffix())}
-	w.itemIDs, w.inviteTokens, w.shareToken = []string{w.item.ID}, []string{w.createInvite().Token}, *w.list.ShareToken
-	for index := range w.users {
-		w.setUpUser(index)
+	r.users = []*apptest.Client{r.owner, r.addCohost("Carla" + generateNameSuffix()), r.guest, r.addGuest("Otto" + generateNameSuffix())}
+	r.itemIDs, r.inviteTokens, r.shareToken = []string{r.item.ID}, []string{r.createInvite().Token}, *r.list.ShareToken
+	for index := range r.users {
+		r.setUpUser(index)
 	}
-	return w
+	return r
 }
 
 var nameSuffixCount atomic.Int32
@@ -69,49 +69,49 @@ func generateNameSuffix() string {
 	return fmt.Sprintf("%06d", nameSuffixCount.Add(1))
 }
 
-func (w *world) setUpUser(index int) {
+func (r *replay) setUpUser(index int) {
 	// A date of its own keeps the order of a user's lists from depending on their random ids.
-	w.ownListIDs[index] = createList(w.users[index], object{"eventDate": "2029-01-01"}).ID
-	w.sockets[index] = w.users[index].OpenSocket()
+	r.ownListIDs[index] = r.users[index].CreateList(object{"eventDate": "2029-01-01"}).ID
+	r.sockets[index] = r.users[index].OpenSocket()
 }
 
 // getHostFlags reports for each user whether they host the list.
-func (w *world) getHostFlags() []bool {
-	hosts := apptest.Decode[[]api.Host](w.owner.Get(w.listPath+"/members"), http.StatusOK)
-	return mapSlice(w.users, func(user *apptest.Client) bool {
+func (r *replay) getHostFlags() []bool {
+	hosts := apptest.Decode[[]api.Host](r.owner.Get(r.listPath+"/members"), http.StatusOK)
+	return mapSlice(r.users, func(user *apptest.Client) bool {
 		return slices.ContainsFunc(hosts, func(host api.Host) bool { return host.UserID == user.User.ID })
 	})
 }
 
 // replaceRandomValues numbers random values by first appearance, so that equal structure gives equal text.
-func (w *world) replaceRandomValues(text string) string {
+func (r *replay) replaceRandomValues(text string) string {
 	return randomValuePattern.ReplaceAllStringFunc(text, func(value string) string {
-		if _, isKnown := w.placeholders[value]; !isKnown {
-			w.placeholders[value] = fmt.Sprintf("<%d>", len(w.placeholders))
+		if _, isKnown := r.placeholders[value]; !isKnown {
+			r.placeholders[value] = fmt.Sprintf("<%d>", len(r.placeholders))
 		}
-		return w.placeholders[value]
+		return r.placeholders[value]
 	})
 }
 
-// observe returns all that the hosts received in one step, and what they can read after it.
-func (w *world) observe(hostResponse *apptest.Response, isHost []bool) []string {
-	responses := []*apptest.Response{w.owner.Get(w.listPath)}
+// collectObservations returns all that the hosts received in one step, and what they can read after it.
+func (r *replay) collectObservations(hostResponse *apptest.Response, isHost []bool) []string {
+	responses := []*apptest.Response{r.owner.Get(r.listPath)}
 	if hostResponse != nil {
 		responses = append(responses, hostResponse)
 	}
 	var observations []string
-	for index, socket := range w.sockets {
+	for index, socket := range r.sockets {
 		events := socket.DrainEvents()
 		if isHost[index] {
 			observations = append(observations, fmt.Sprint("events of user ", index, events))
-			responses = append(responses, w.users[index].Get("/me/export"))
+			responses = append(responses, r.users[index].Get("/me/export"))
 		}
 	}
 	for _, response := range responses {
 		response.Header.Del("Date")
 		observations = append(observations, fmt.Sprint(response.Status, response.Header, string(response.Body)))
 	}
-	return mapSlice(observations, w.replaceRandomValues)
+	return mapSlice(observations, r.replaceRandomValues)
 }
 
 func TestSurprise_HostsReceiveTheSameWithAndWithoutReservations(t *testing.T) {
@@ -119,7 +119,7 @@ func TestSurprise_HostsReceiveTheSameWithAndWithoutReservations(t *testing.T) {
 		t.Run(fmt.Sprint("seed ", seed), func(t *testing.T) {
 			t.Parallel()
 			server := apptest.NewServer(t, apptest.WithoutEventThrottle)
-			with, without := newWorld(t, server, true), newWorld(t, server, false)
+			with, without := newReplay(t, server, true), newReplay(t, server, false)
 			random := rand.New(rand.NewPCG(seed, 0))
 			isHost := with.getHostFlags()
 			stepsWithReservations := 0
@@ -140,7 +140,7 @@ func TestSurprise_HostsReceiveTheSameWithAndWithoutReservations(t *testing.T) {
 				if !wasHost && !isHost[userIndex] {
 					withResponse, withoutResponse = nil, nil
 				}
-				require.Equal(t, without.observe(withoutResponse, isHost), with.observe(withResponse, isHost),
+				require.Equal(t, without.collectObservations(withoutResponse, isHost), with.collectObservations(withResponse, isHost),
 					"step %d: user %d: %s", stepIndex, userIndex, action.name)
 				if server.CountRows("reservations") > 0 {
 					stepsWithReservations++
