@@ -19,6 +19,7 @@ import (
 	"wishbow/server/api"
 	"wishbow/server/internal/apierror"
 	"wishbow/server/internal/clock"
+	"wishbow/server/internal/postgres"
 )
 
 // Limits on a source image.
@@ -36,6 +37,8 @@ var (
 	ErrTooLarge    = apierror.New(api.ErrorCodeImageTooLarge,
 		"A picture can have at most 15 MB, 50 megapixels and 30,000 pixels a side.")
 	ErrStorageFull = apierror.New(api.ErrorCodeStorageFull, "The server has no room for more pictures. Try again later.")
+
+	errUploaderDeleted = apierror.New(api.ErrorCodeUnauthorized, "This account has been deleted.")
 )
 
 // Config locates the files on disk and on the web.
@@ -103,7 +106,11 @@ func (s *Store) Save(ctx context.Context, uploaderID string, source io.Reader) (
 
 	// The row comes first, so that the sweep finds the files after a crash.
 	row := imageRow{Name: rand.Text(), UploaderID: uploaderID, CreatedAt: s.now()}
-	if err := s.db.WithContext(ctx).Create(&row).Error; err != nil {
+	err = s.db.WithContext(ctx).Create(&row).Error
+	if postgres.IsForeignKeyViolation(err) {
+		return "", errUploaderDeleted
+	}
+	if err != nil {
 		return "", fmt.Errorf("insert image row: %w", err)
 	}
 	if err := s.writeFiles(row.Name, encoded); err != nil {

@@ -17,6 +17,7 @@ const (
 	classConnectionException   = "08"
 	classInsufficientResources = "53"
 	classOperatorIntervention  = "57"
+	codeForeignKeyViolation    = "23503"
 	codeInvalidCatalogName     = "3D000"
 )
 
@@ -39,6 +40,12 @@ func IsUnavailable(err error) bool {
 		errors.Is(err, driver.ErrBadConn) ||
 		errors.Is(err, pgconn.ErrConnClosed) ||
 		errors.Is(err, io.ErrUnexpectedEOF)
+}
+
+// IsForeignKeyViolation reports whether err comes from a reference to a row that does not exist.
+func IsForeignKeyViolation(err error) bool {
+	serverError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && serverError.Code == codeForeignKeyViolation
 }
 
 // newConnectError replaces the multi-line error of pgx with one line that names the remedy.
