@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDismissNoticeMutation, useGetNoticesQuery } from '../api/reservationsApi';
 import type { Notice } from '../api/types';
@@ -6,7 +7,6 @@ import { useAppSelector } from '../store/hooks';
 import { Banner } from './Banner';
 import { RequestError } from './Hint';
 import { IconButton } from './IconButton';
-import { useNavigation } from '@react-navigation/native';
 
 function NoticeBanner({ notice }: { notice: Notice }) {
   const { t } = useTranslation();

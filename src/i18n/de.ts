@@ -242,7 +242,7 @@ export const de: typeof en = {
     reservedQtyByYou: '{{qty}} reserviert – Freigeben',
     reservedBy: 'Von {{name}}',
     reservedBySection: 'Reserviert von',
-    unreserved: 'Noch frei',
+    unreserved: 'Nicht reserviert',
     notReserved: 'Das hat niemand reserviert.',
     aGuest: 'einem Gast',
     howMany: 'Wie viele schenkst du?',

@@ -123,6 +123,14 @@ export class SceneDriver {
     await this.page.getByRole('status').getByText(this.t('offline.label')).waitFor();
   }
 
+  async goOnline() {
+    await this.page.context().setOffline(false);
+    await this.page
+      .getByRole('status')
+      .getByText(this.t('offline.label'))
+      .waitFor({ state: 'hidden' });
+  }
+
   /** Marks the current state as one to photograph or to check. */
   async capture(name: string) {
     await this.waitUntilStable();

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSetThankedMutation } from '../../api/listsApi';
 import type { ListDetail } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
 import { CheckButton } from '../../components/CheckButton';
-import { RequestError } from '../../components/Hint';
 import { Row } from '../../components/Row';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { GiftRow } from './GiftRow';
 import type { Giver } from './givers';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { RowError } from './RowError';
 
 export function GiverCard({ list, giver }: { list: ListDetail; giver: Giver }) {
   const { t } = useTranslation();
@@ -19,8 +18,8 @@ export function GiverCard({ list, giver }: { list: ListDetail; giver: Giver }) {
   const name = giver.name ?? t('givers.anonymous');
 
   return (
-    <View style={styles.giver}>
-      <RowGroup>
+    <RowGroup>
+      <View>
         <Row
           leading={<Avatar name={giver.name ?? '?'} />}
           title={name}
@@ -40,15 +39,11 @@ export function GiverCard({ list, giver }: { list: ListDetail; giver: Giver }) {
             />
           }
         />
-        {giver.gifts.map(({ item, qty }) => (
-          <GiftRow key={item.id} list={list} item={item} qty={qty} isHost />
-        ))}
-      </RowGroup>
-      <RequestError error={request.error} />
-    </View>
+        <RowError error={request.error} />
+      </View>
+      {giver.gifts.map(({ item, qty }) => (
+        <GiftRow key={item.id} list={list} item={item} qty={qty} isHost />
+      ))}
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  giver: { gap: spacing.sm },
-});

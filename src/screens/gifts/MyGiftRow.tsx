@@ -4,13 +4,13 @@ import { useUpdateReservationMutation } from '../../api/reservationsApi';
 import type { MyReservation } from '../../api/types';
 import { Button } from '../../components/Button';
 import { CheckButton } from '../../components/CheckButton';
-import { RequestError } from '../../components/Hint';
 import { IconButton } from '../../components/IconButton';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../theme';
 import { openUrl } from '../../utils/openUrl';
 import { GiftRow } from './GiftRow';
+import { RowError } from './RowError';
 
 function ShopButton({ title, url }: { title: string; url: string }) {
   const { t } = useTranslation();
@@ -68,11 +68,7 @@ export function MyGiftRow({ reservation }: { reservation: MyReservation }) {
     <View>
       <GiftRow list={list} item={item} qty={qty} trailing={isCompact ? undefined : controls} />
       {isCompact && <View style={styles.controls}>{controls}</View>}
-      {update.error ? (
-        <View style={styles.error}>
-          <RequestError error={update.error} />
-        </View>
-      ) : null}
+      <RowError error={update.error} />
     </View>
   );
 }
@@ -87,5 +83,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   shopButton: { marginRight: 'auto' },
-  error: { paddingHorizontal: 14, paddingBottom: spacing.md },
 });

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useExportMeMutation } from '../../api/accountApi';
 import { RowGroup } from '../../components/Card';
-import { RequestError } from '../../components/Hint';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useSheet } from '../../components/SheetProvider';
+import { showToast } from '../../components/system/ToastHost';
 import { useDevice } from '../../device/DeviceContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useServerUrl } from '../../hooks/useServerUrl';
 import { openUrl } from '../../utils/openUrl';
@@ -18,12 +19,17 @@ export function DataSection() {
   const sheet = useSheet();
   const serverUrl = useServerUrl();
   const isOffline = useIsOffline();
+  const getErrorMessage = useErrorMessage();
   const [exportMe] = useExportMeMutation();
 
-  const dataExport = useAsyncAction(async () => {
+  async function shareExport() {
     const content = JSON.stringify(await exportMe().unwrap(), null, 2);
     await systemShare.shareJsonFile({ name: 'wishbow-export.json', content });
-  });
+  }
+  // A toast, because the space below the row is often outside the screen.
+  const dataExport = useAsyncAction(() =>
+    shareExport().catch(error => showToast('error', getErrorMessage(error))),
+  );
 
   return (
     <Section title={t('settings.data')}>
@@ -56,7 +62,6 @@ export function DataSection() {
           onPress={() => sheet.open(<DeleteAccountConfirmation />)}
         />
       </RowGroup>
-      <RequestError error={dataExport.error} />
     </Section>
   );
 }

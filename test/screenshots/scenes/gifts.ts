@@ -1,5 +1,4 @@
 import { arrangeSharedList } from '../../support/scenarios';
-
 import type { Scenes } from './types';
 
 export const giftsScenes: Scenes = {
@@ -7,11 +6,12 @@ export const giftsScenes: Scenes = {
     await app.open(mira);
     await app.press('gifts.title');
     await app.capture('my-gifts');
+    await app.goOffline();
+    await app.capture('my-gifts-offline');
+    await app.goOnline();
     await app.failRequests('**/reservations/*');
     await app.toggle('gifts.bought');
     await app.capture('my-gifts-save-error');
-    await app.goOffline();
-    await app.capture('my-gifts-offline');
     await app.open(extremeGuest);
     await app.press('gifts.title');
     await app.capture('my-gifts-extreme');
@@ -38,11 +38,12 @@ export const giftsScenes: Scenes = {
     await app.open(lena);
     await app.openCard('Our first flat');
     await app.press('givers.open');
+    await app.goOffline();
+    await app.capture('givers-offline');
+    await app.goOnline();
     await app.failRequests('**/thanks');
     await app.toggle('givers.thanked');
     await app.capture('givers-save-error');
-    await app.goOffline();
-    await app.capture('givers-offline');
   },
 
   async 'no gifts'(app, { api }) {

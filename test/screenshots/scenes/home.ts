@@ -1,5 +1,4 @@
 import { getDateInDays } from '../../../dev/dates';
-
 import type { Scenes } from './types';
 
 export const homeScenes: Scenes = {

@@ -93,12 +93,13 @@ export const listsScenes: Scenes = {
     await app.press('common.more');
     await app.pressInSheet('reorder.title');
     await app.capture('reorder');
+    await app.goOffline();
+    await app.capture('reorder-offline');
+    await app.goOnline();
     await pressButton(app.page, app.t('reorder.move', { title: 'Instant camera' }));
     await app.capture('reorder-menu');
     await app.failRequests('**/position');
     await app.pressInSheet('reorder.toTop');
     await app.capture('reorder-error');
-    await app.goOffline();
-    await app.capture('reorder-offline');
   },
 };
