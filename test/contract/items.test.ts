@@ -117,6 +117,16 @@ testBothServers('a guest deletes an unreserved item of their own', async api => 
   expect((await guest.getList(list)).items).toMatchObject([{ title: 'Teapot' }]);
 });
 
+testBothServers('the id of a deleted item can be used again', async api => {
+  const { guest, list } = await arrangeSharedList(api);
+  const { id } = await guest.addItem(list, { title: 'Tea' });
+  await guest.send('DELETE', `/items/${id}`);
+
+  const item = await guest.addItem(list, { id, title: 'Green tea' });
+
+  expect(item).toMatchObject({ id, title: 'Green tea' });
+});
+
 testBothServers('a guest cannot delete a reserved item of their own', async api => {
   const { guest, list } = await arrangeSharedList(api);
   const ownItem = await guest.addItem(list, { isReservedByMe: true });

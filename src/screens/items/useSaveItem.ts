@@ -1,12 +1,25 @@
-import { useCreateItemMutation, useUpdateItemMutation } from '../../api/itemsApi';
+import {
+  useCreateItemMutation,
+  useDeleteItemMutation,
+  useUpdateItemMutation,
+} from '../../api/itemsApi';
+import { useDeleteReservationMutation } from '../../api/reservationsApi';
 import type { Item, ListSummary } from '../../api/types';
 import { useClientId } from '../../hooks/useClientId';
 import { getChangedFields } from '../../utils/changedFields';
 import { getItemFields, type ItemFields } from './itemFields';
 
+function matchesGuestForm(item: Item, fields: ItemFields, isReservedByMe: boolean): boolean {
+  const changes = getChangedFields(getItemFields(item), fields);
+  const hasReservation = item.reservations.length > 0;
+  return Object.keys(changes).length === 0 && hasReservation === isReservedByMe;
+}
+
 export function useSaveItem() {
   const [createItem] = useCreateItemMutation();
   const [updateItem] = useUpdateItemMutation();
+  const [deleteItem] = useDeleteItemMutation();
+  const [deleteReservation] = useDeleteReservationMutation();
   const runWithClientId = useClientId();
 
   async function saveChanges(previousItem: Item, fields: ItemFields) {
@@ -14,6 +27,13 @@ export function useSaveItem() {
     if (Object.keys(data).length > 0) {
       await updateItem({ listId: previousItem.listId, itemId: previousItem.id, data }).unwrap();
     }
+  }
+
+  async function deleteGuestItem({ id: itemId, listId, reservations }: Item) {
+    for (const { id: reservationId } of reservations) {
+      await deleteReservation({ listId, itemId, reservationId }).unwrap();
+    }
+    await deleteItem({ listId, itemId }).unwrap();
   }
 
   function saveNewItem(
@@ -37,6 +57,10 @@ export function useSaveItem() {
       // An attempt that timed out may have been stored, without what the user has typed since.
       if (isRetry && isHost) {
         await saveChanges(item, fields);
+      } else if (isRetry && !matchesGuestForm(item, fields, isReservedByMe)) {
+        // A guest cannot edit an item, so it is replaced.
+        await deleteGuestItem(item);
+        await createItem({ listId: list.id, data }).unwrap();
       }
     }, list.id);
   }
