@@ -1,7 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
@@ -12,6 +13,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { useSheet } from './SheetProvider';
 import { SheetTitle } from './SheetTitle';
+import { showToast } from './system/ToastHost';
 
 interface ConfirmationProps {
   icon: IconName;
@@ -33,10 +35,30 @@ export function Confirmation({ tone = 'danger', ...props }: PropsWithChildren<Co
   const { t } = useTranslation();
   const sheet = useSheet();
   const isOffline = useIsOffline();
+  const getErrorMessage = useErrorMessage();
+  const isOpenRef = useRef(true);
   const finish = props.onDone ?? sheet.close;
+
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
+
+  // The user can dismiss the sheet, and open another one, while the request runs.
   const confirmation = useAsyncAction(async () => {
-    await props.onConfirm();
-    finish();
+    try {
+      await props.onConfirm();
+    } catch (error) {
+      if (!isOpenRef.current) {
+        showToast('error', getErrorMessage(error));
+      }
+      throw error;
+    }
+    if (isOpenRef.current) {
+      finish();
+    }
   });
 
   return (
@@ -54,6 +76,7 @@ export function Confirmation({ tone = 'danger', ...props }: PropsWithChildren<Co
         <Button
           variant="secondary"
           label={props.cancelLabel ?? t('common.cancel')}
+          isDisabled={confirmation.isPending}
           onPress={finish}
         />
         <Button

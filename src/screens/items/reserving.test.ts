@@ -4,8 +4,10 @@ import { loseNextResponse } from '../../../test/app/responses';
 import {
   enterText,
   expectText,
+  expectTextToDisappear,
   findButton,
   openItem,
+  openLink,
   pressButtons,
   pressControl,
   renderList,
@@ -92,6 +94,20 @@ describe('releasing', () => {
     await expectText('3 of 3 left');
   });
 
+  it('reports a failure that arrives after its sheet has closed', async () => {
+    await arrangeReservation();
+    const resumeRequests = server.pauseRequests('deleteReservation');
+    loseNextResponse('DELETE', /reservations/);
+    await pressButtons(RELEASE_BUTTON, 'Release');
+    await openLink(`wishbow://l/${server.state.lists[0]?.shareToken}`);
+    await expectTextToDisappear('Release your reservation?');
+    await waitFor(() => expect(server.getRequestBodies('deleteReservation')).toHaveLength(1));
+
+    resumeRequests();
+
+    await expectText('This is taking too long. Try again.');
+  });
+
   it('can be retried after a timeout', async () => {
     await arrangeReservation();
     loseNextResponse('DELETE', /reservations/);
@@ -165,6 +181,22 @@ describe("a guest's item", () => {
     await pressButtons('Save item');
 
     expect(await findButton('Reserved by you – Release: Boat trip')).toBeOnTheScreen();
+  });
+
+  it('is saved once, with the latest text, when it is retried after a timeout', async () => {
+    await renderList((await arrangeSharedList(api)).guest);
+    await pressButtons('Add an item');
+    await enterText('Title', 'Boat');
+    await pressControl('switch', /^I’m giving this/);
+    loseNextResponse('POST', /items$/);
+    await pressButtons('Save item');
+    await screen.findByText('This is taking too long. Try again.');
+
+    await enterText('Title', 'Boat trip');
+    await pressButtons('Save item');
+
+    await findButton('Reserved by you – Release: Boat trip');
+    expect(server.state.items.map(item => item.title)).toEqual(['Teapot', 'Boat trip']);
   });
 
   it('cannot be deleted once it is reserved', async () => {
