@@ -35,7 +35,7 @@ export async function pickDate(isoDate: string) {
 }
 
 export async function expectText(text: Name) {
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 }
 
 export async function expectTextToDisappear(text: Name) {

@@ -168,6 +168,15 @@ describe('the reveal', () => {
     await expectText('Reserved · Mira');
   });
 
+  it('marks the items that nobody has reserved', async () => {
+    const { host, list } = await arrangeSharedList(api);
+    await host.revealList(list);
+
+    await renderList(host);
+
+    await expectText('Not reserved');
+  });
+
   it('shows a deleted account as "a guest"', async () => {
     const { host, guest, list } = await arrangeReservation();
     await guest.send('DELETE', '/me');
@@ -198,6 +207,15 @@ describe('who reserved what', () => {
 
     expect(await screen.findAllByRole('checkbox', { name: 'Thanked: Mira' })).toHaveLength(2);
     await expectText('4 gifts from 2 guests');
+  });
+
+  it('marks an archived gift as "Archived"', async () => {
+    const scenario = await arrangeReservation();
+    await scenario.host.updateItem(scenario.item, { isArchived: true });
+
+    await openGivers(scenario);
+
+    await expectText('2 × €42.50 · Archived');
   });
 
   it('ticks a guest as thanked', async () => {
