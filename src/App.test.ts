@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import deviceStateV1 from '../test/app/deviceStateV1.json';
 import { screen, waitFor } from '@testing-library/react-native';
+import deviceStateV1 from '../test/app/deviceStateV1.json';
 import { api, device, renderApp, setOnline } from '../test/app/harness';
 import { expectText, findButton, pressButtons, readStorage } from '../test/app/steps';
 import { arrangeSharedList } from '../test/support/scenarios';

@@ -7,7 +7,7 @@ import { cacheSlice } from '../features/cache/cacheSlice';
 import type { CacheState } from '../features/cache/cacheState';
 import { deviceStatusSlice } from '../features/deviceStatusSlice';
 import { pendingLinkSlice } from '../features/pendingLinkSlice';
-import { preferencesSlice } from '../features/preferencesSlice';
+import { devicePreferencesSlice } from '../features/devicePreferencesSlice';
 import { sessionSlice } from '../features/sessionSlice';
 
 // Changing the shape of a persisted slice needs a new version and a `migrate` function.
@@ -28,7 +28,7 @@ export function createRootReducer() {
     session: persistReducer({ ...persistOptions, key: 'session' }, sessionSlice.reducer),
     preferences: persistReducer(
       { ...persistOptions, key: 'preferences' },
-      preferencesSlice.reducer,
+      devicePreferencesSlice.reducer,
     ),
     pendingLink: persistReducer(
       { ...persistOptions, key: 'pendingLink' },

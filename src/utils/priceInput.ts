@@ -1,6 +1,6 @@
 import { CURRENCIES } from '../constants/currencies';
 
-export type PriceParseResult =
+type PriceParseResult =
   { amount: string | null } | { error: 'invalid' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge' };
 
 const MAX_INTEGER_DIGIT_COUNT = 10;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../types';
 
-export interface BufferedEmitter<T> {
+interface BufferedEmitter<T> {
   emit(value: T): void;
   subscribe(listener: (value: T) => void): Unsubscribe;
 }

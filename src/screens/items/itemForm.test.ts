@@ -1,4 +1,3 @@
-import type { Schemas } from '../../api/types';
 import { screen, waitFor } from '@testing-library/react-native';
 import { api, device, server, setOnline } from '../../../test/app/harness';
 import { holdNextResponse, loseNextResponse } from '../../../test/app/responses';
@@ -12,6 +11,7 @@ import {
   renderList,
 } from '../../../test/app/steps';
 import { arrangeSharedList } from '../../../test/support/scenarios';
+import type { Schemas } from '../../api/types';
 
 const CAMERA_URL = 'https://shop.example/products/camera';
 const FAILURE_TEXT = "Couldn't read details.";

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useCreateReservationMutation } from '../../api/reservationsApi';
 import type { Item } from '../../api/types';
 import { useClientId } from '../../hooks/useClientId';
-import { AccessibilityInfo } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 /** Returns a function that reserves `qty` of `item`, and rejects when the server refuses. */
 export function useReserve(item: Item) {

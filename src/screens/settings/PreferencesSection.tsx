@@ -10,7 +10,7 @@ import { useSheet } from '../../components/SheetProvider';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useDevice } from '../../device/DeviceContext';
 import { requestNotificationPermission } from '../../features/notificationThunks';
-import { languageSelected, type LanguagePreference } from '../../features/preferencesSlice';
+import { languageSelected, type LanguagePreference } from '../../features/devicePreferencesSlice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

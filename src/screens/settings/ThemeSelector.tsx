@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { themeSelected } from '../../features/preferencesSlice';
+import { themeSelected } from '../../features/devicePreferencesSlice';
 import { useHasLargeText } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radius, size, spacing, useStyles, type Colors } from '../../theme';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../api/types';
 
-export type ThemePreference = 'light' | 'dark' | 'system';
+type ThemePreference = 'light' | 'dark' | 'system';
 export type LanguagePreference = Language | 'system';
 
 interface PreferencesState {
@@ -11,8 +11,8 @@ interface PreferencesState {
 
 const initialState: PreferencesState = { theme: 'system', language: 'system' };
 
-export const preferencesSlice = createSlice({
-  name: 'preferences',
+export const devicePreferencesSlice = createSlice({
+  name: 'devicePreferences',
   initialState,
   reducers: {
     themeSelected(state, action: PayloadAction<ThemePreference>) {
@@ -24,4 +24,4 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { languageSelected, themeSelected } = preferencesSlice.actions;
+export const { languageSelected, themeSelected } = devicePreferencesSlice.actions;
