@@ -38,6 +38,8 @@ function ReorderableItems({ list }: { list: ListDetail }) {
       </View>
       <ReorderableList
         data={items}
+        // While the rows are disabled, a keyboard needs the list itself to be focusable to scroll it.
+        tabIndex={isOffline ? 0 : undefined}
         // @ts-expect-error The library needs the builder gesture, which Gesture Handler 3 types as LegacyPanGesture.
         panGesture={panGesture}
         keyExtractor={item => item.id}
