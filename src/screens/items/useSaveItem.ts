@@ -4,7 +4,7 @@ import {
   useUpdateItemMutation,
 } from '../../api/itemsApi';
 import { useDeleteReservationMutation } from '../../api/reservationsApi';
-import type { Item, ListSummary } from '../../api/types';
+import type { Item, ListSummary, Schemas } from '../../api/types';
 import { useClientId } from '../../hooks/useClientId';
 import { getChangedFields } from '../../utils/changedFields';
 import { getItemFields, type ItemFields } from './itemFields';
@@ -29,11 +29,16 @@ export function useSaveItem() {
     }
   }
 
-  async function deleteGuestItem({ id: itemId, listId, reservations }: Item) {
-    for (const { id: reservationId } of reservations) {
-      await deleteReservation({ listId, itemId, reservationId }).unwrap();
-    }
-    await deleteItem({ listId, itemId }).unwrap();
+  /** A guest cannot edit an item. Creating before deleting keeps the image in use on the server. */
+  function replaceGuestItem(item: Item, data: Schemas['ItemCreation']) {
+    const { id: itemId, listId, reservations } = item;
+    return runWithClientId(async id => {
+      await createItem({ listId, data: { ...data, id } }).unwrap();
+      for (const { id: reservationId } of reservations) {
+        await deleteReservation({ listId, itemId, reservationId }).unwrap();
+      }
+      await deleteItem({ listId, itemId }).unwrap();
+    }, itemId);
   }
 
   function saveNewItem(
@@ -58,9 +63,7 @@ export function useSaveItem() {
       if (isRetry && isHost) {
         await saveChanges(item, fields);
       } else if (isRetry && !matchesGuestForm(item, fields, isReservedByMe)) {
-        // A guest cannot edit an item, so it is replaced.
-        await deleteGuestItem(item);
-        await createItem({ listId: list.id, data }).unwrap();
+        await replaceGuestItem(item, data);
       }
     }, list.id);
   }
