@@ -199,6 +199,22 @@ describe("a guest's item", () => {
     expect(server.state.items.map(item => item.title)).toEqual(['Teapot', 'Boat trip']);
   });
 
+  it('keeps the stored attempt, and so its image, until the replacement is stored', async () => {
+    await renderList((await arrangeSharedList(api)).guest);
+    await pressButtons('Add an item');
+    await enterText('Title', 'Boat');
+    loseNextResponse('POST', /items$/);
+    await pressButtons('Save item');
+    await screen.findByText('This is taking too long. Try again.');
+    await enterText('Title', 'Boat trip');
+    server.failRequests('deleteItem');
+
+    await pressButtons('Save item');
+
+    await expectText('Something went wrong. Try again.');
+    expect(server.state.items.map(item => item.title)).toEqual(['Teapot', 'Boat', 'Boat trip']);
+  });
+
   it('cannot be deleted once it is reserved', async () => {
     const { guest, list } = await arrangeSharedList(api);
     await guest.addItem(list, { title: 'Boat trip', isReservedByMe: true });
