@@ -16,7 +16,7 @@ const createStyles = (colors: Colors) =>
       right: spacing.lg,
       maxWidth: '90%',
       paddingLeft: spacing.lg,
-      paddingRight: spacing.xl,
+      paddingHorizontal: 20,
       borderRadius: radius.pill,
       boxShadow: `0 8px 20px ${colors.shadow}`,
     },

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 // Each weight is its own family, because Android does not select custom font files by weight.
 export const fonts = {
@@ -6,6 +6,8 @@ export const fonts = {
   semiBold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
   extraBold: 'PlusJakartaSans-ExtraBold',
+  // For links that someone may type: Plus Jakarta Sans draws I like l, and x after a digit as ×.
+  monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 
 export const MAX_FONT_SCALE = 2;

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useDevice } from '../../device/DeviceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { spacing } from '../../theme';
+import { fonts, spacing } from '../../theme';
 import { stripScheme } from '../../utils/links';
 
 export function CopyLinkButton({ url }: { url: string }) {
@@ -46,5 +46,5 @@ export function CopyLinkButton({ url }: { url: string }) {
 
 const styles = StyleSheet.create({
   frame: { gap: spacing.sm, paddingHorizontal: 14 },
-  url: { flex: 1 },
+  url: { flex: 1, fontFamily: fonts.monospace, fontSize: 13 },
 });

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   prompt: { color: lightColors.textPrimary, fontFamily: fonts.bold, textAlign: 'center' },
-  address: { color: lightColors.textSecondary, fontFamily: fonts.medium, textAlign: 'center' },
+  address: { color: lightColors.textSecondary, fontFamily: fonts.monospace, textAlign: 'center' },
 });
