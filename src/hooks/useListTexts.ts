@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { ListSummary } from '../api/types';
-import { countDaysUntil, getNextDay } from '../utils/dates';
+import { countDaysUntil } from '../utils/dates';
 import { useFormatters } from './useFormatters';
 
-type ListFacts = Pick<ListSummary, 'eventDate' | 'timeZone' | 'isRevealed' | 'ownerName' | 'role'>;
+type ListFacts = Pick<ListSummary, 'eventDate' | 'timeZone' | 'isRevealed' | 'role'>;
 
 /** The phrases about a list's date and reveal that several screens share. */
 export function useListTexts() {
@@ -29,15 +29,5 @@ export function useListTexts() {
     return count > 0 ? t('lists.daysAhead', { count }) : t('lists.daysAgo', { count: -count });
   }
 
-  /** Tells a guest when the hosts see their name. */
-  function getGuestRevealText({ eventDate, isRevealed, ownerName }: ListFacts) {
-    if (isRevealed) {
-      return t('reveal.guestRevealed', { ownerName });
-    }
-    return eventDate
-      ? t('reveal.guestDated', { ownerName, date: formatDate(getNextDay(eventDate)) })
-      : t('reveal.guestUndated', { ownerName });
-  }
-
-  return { getDateText, getStatusText, getGuestRevealText };
+  return { getDateText, getStatusText };
 }

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Stepper } from '../../components/form/Stepper';
-import { Hint } from '../../components/Hint';
+import { GuestRevealHint } from '../../components/GuestRevealHint';
 import { PopOnChange } from '../../components/PopOnChange';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useListTexts } from '../../hooks/useListTexts';
 import { spacing } from '../../theme';
 import { getRemainingQty, isAvailable } from '../../utils/items';
 import { ItemDetailLayout } from './ItemDetailLayout';
@@ -20,7 +19,6 @@ export function GuestItemDetail(props: LoadedItem) {
   const { t } = useTranslation();
   const { list, item } = props;
   const isOffline = useIsOffline();
-  const { getGuestRevealText } = useListTexts();
   const [chosenQty, setChosenQty] = useState(1);
   const reserve = useReserve(item);
   const remainingQty = getRemainingQty(item);
@@ -67,10 +65,7 @@ export function GuestItemDetail(props: LoadedItem) {
       )}
       {/* Not in the footer, where a double tap on Reserve would reserve twice. */}
       {hasReservation && isAvailable(item) && reserveButton}
-      <Hint
-        icon={list.isRevealed ? 'eye-outline' : 'eye-off-outline'}
-        text={getGuestRevealText(list)}
-      />
+      <GuestRevealHint list={list} />
     </ItemDetailLayout>
   );
 }

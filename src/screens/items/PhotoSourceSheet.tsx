@@ -9,6 +9,7 @@ import { SheetTitle } from '../../components/SheetTitle';
 import { useDevice } from '../../device/DeviceContext';
 import type { PhotoPickResult, PhotoSource, PickedPhoto } from '../../device/types';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 
 interface PhotoSourceSheetProps {
   onPicked(photo: PickedPhoto): void;
@@ -18,7 +19,8 @@ interface PhotoSourceSheetProps {
 
 export function PhotoSourceSheet({ onPicked, onRemove }: PhotoSourceSheetProps) {
   const { t } = useTranslation();
-  const { permissions, photoPicker } = useDevice();
+  const { photoPicker } = useDevice();
+  const openSettingsAction = useOpenSettingsAction();
   const sheet = useSheet();
   const [status, setStatus] = useState<PhotoPickResult['status']>();
 
@@ -56,10 +58,7 @@ export function PhotoSourceSheet({ onPicked, onRemove }: PhotoSourceSheetProps) 
           icon="camera-off-outline"
           tone="warning"
           message={t('photo.denied')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => permissions.openSystemSettings(),
-          }}
+          action={openSettingsAction}
         />
       )}
       {status === 'unavailable' && <ErrorHint text={t('photo.unavailable')} />}

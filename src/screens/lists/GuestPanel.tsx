@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 import type { ListDetail } from '../../api/types';
 import { Card } from '../../components/Card';
-import { Hint } from '../../components/Hint';
-import { useListTexts } from '../../hooks/useListTexts';
+import { GuestRevealHint } from '../../components/GuestRevealHint';
 import { spacing } from '../../theme';
 import { ListMessage } from './ListMessage';
 
 /** What guests see above the items. */
 export function GuestPanel({ list }: { list: ListDetail }) {
-  const { getGuestRevealText } = useListTexts();
   return (
     <>
       {list.message ? (
@@ -16,10 +14,7 @@ export function GuestPanel({ list }: { list: ListDetail }) {
           <ListMessage message={list.message} />
         </Card>
       ) : null}
-      <Hint
-        icon={list.isRevealed ? 'eye-outline' : 'eye-off-outline'}
-        text={getGuestRevealText(list)}
-      />
+      <GuestRevealHint list={list} />
     </>
   );
 }

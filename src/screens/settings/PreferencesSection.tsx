@@ -8,18 +8,18 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useSheet } from '../../components/SheetProvider';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useDevice } from '../../device/DeviceContext';
 import { requestNotificationPermission } from '../../features/notificationThunks';
 import { languageSelected, type LanguagePreference } from '../../features/devicePreferencesSlice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 const LANGUAGE_PREFERENCES: LanguagePreference[] = ['system', 'en', 'de'];
 
 function NotificationPermissionBanner() {
   const { t } = useTranslation();
-  const { permissions } = useDevice();
+  const openSettingsAction = useOpenSettingsAction();
   const dispatch = useAppDispatch();
   const permission = useAppSelector(state => state.deviceStatus.notificationPermission);
   if (permission === 'granted' || permission === null) {
@@ -27,7 +27,7 @@ function NotificationPermissionBanner() {
   }
   const action =
     permission === 'denied'
-      ? { label: t('common.openSettings'), onPress: () => permissions.openSystemSettings() }
+      ? openSettingsAction
       : {
           label: t('settings.allowNotifications'),
           onPress: () => dispatch(requestNotificationPermission()),

@@ -12,6 +12,7 @@ import { SheetTitle } from '../../components/SheetTitle';
 import { Touchable } from '../../components/Touchable';
 import { useDevice } from '../../device/DeviceContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { radius, spacing, useStyles, type Colors } from '../../theme';
 import { PRINT_SIZES, PrintableQr, type PrintLayout } from './PrintableQr';
 
@@ -28,7 +29,8 @@ interface SaveQrSheetProps {
 export function SaveQrSheet({ list, url, onBack }: SaveQrSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { permissions, photoLibrary, viewCapture } = useDevice();
+  const { photoLibrary, viewCapture } = useDevice();
+  const openSettingsAction = useOpenSettingsAction();
   const printViewRef = useRef<ViewInstance>(null);
   const [layout, setLayout] = useState<PrintLayout>('card');
   const [outcome, setOutcome] = useState<'saved' | 'denied'>();
@@ -89,10 +91,7 @@ export function SaveQrSheet({ list, url, onBack }: SaveQrSheetProps) {
           icon="image-off-outline"
           tone="warning"
           message={t('share.saveDenied')}
-          action={{
-            label: t('common.openSettings'),
-            onPress: () => permissions.openSystemSettings(),
-          }}
+          action={openSettingsAction}
         />
       )}
       <ErrorHint text={save.error ? t('share.saveFailed') : undefined} />

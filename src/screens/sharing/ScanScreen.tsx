@@ -10,6 +10,7 @@ import { Screen, useContentStyle } from '../../components/Screen';
 import { StatusView } from '../../components/StatusView';
 import { useDevice } from '../../device/DeviceContext';
 import { linkReceived } from '../../features/pendingLinkSlice';
+import { useOpenSettingsAction } from '../../hooks/useOpenSettingsAction';
 import { useServerUrl } from '../../hooks/useServerUrl';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
@@ -19,7 +20,8 @@ import { useCameraPermission } from './useCameraPermission';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
-  const { clipboard, permissions, QrScanner } = useDevice();
+  const { clipboard, QrScanner } = useDevice();
+  const openSettingsAction = useOpenSettingsAction();
   const dispatch = useAppDispatch();
   const serverUrl = useServerUrl();
   const contentStyle = useContentStyle();
@@ -58,13 +60,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
           title={t(`scan.${permission}.title`)}
           message={t(`scan.${permission}.message`)}
         >
-          {permission === 'denied' && (
-            <Button
-              icon="cog-outline"
-              label={t('common.openSettings')}
-              onPress={() => permissions.openSystemSettings()}
-            />
-          )}
+          {permission === 'denied' && <Button icon="cog-outline" {...openSettingsAction} />}
           {pasteControls}
         </StatusView>
       ) : (
